@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+import { AUTH_ERROR_CODES } from './auth.ts';
+
+const COMMON_ERROR_CODES = [
+  'invalid_request',
+  'unauthenticated',
+  'forbidden',
+  'not_found',
+  'too_large',
+  'rate_limited',
+  'unavailable',
+  'internal_error',
+] as const;
+
+export const ERROR_CODES = [...COMMON_ERROR_CODES, ...AUTH_ERROR_CODES] as const;
+export type ErrorCode = (typeof ERROR_CODES)[number];
+
+/** The values behind a refusal, so that the app can word it in the reader's language. */
+const errorDetailsSchema = z.record(z.string(), z.union([z.string(), z.number()]));
+export type ErrorDetails = z.infer<typeof errorDetailsSchema>;
+
+/** The body of every reply that is not a success. The message is English, for developers. */
+export const errorReplySchema = z.object({
+  code: z.enum(ERROR_CODES),
+  message: z.string(),
+  details: errorDetailsSchema.optional(),
+});
+export type ErrorReply = z.infer<typeof errorReplySchema>;
