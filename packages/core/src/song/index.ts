@@ -1,0 +1,13 @@
+export * from './applyEdit.ts';
+export * from './change.ts';
+export * from './content.ts';
+export * from './defaults.ts';
+export * from './invert.ts';
+export * from './keys.ts';
+export * from './limits.ts';
+export * from './makeChange.ts';
+export * from './noteFields.ts';
+export { fieldsOfSlot } from './rules/slots.ts';
+export * from './schemas.ts';
+export * from './song.ts';
+export * from './touchedTracks.ts';
