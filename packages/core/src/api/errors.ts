@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import { AUTH_ERROR_CODES } from './auth.ts';
+import { SAMPLE_ERROR_CODES } from './samples.ts';
+import { UPLOAD_ERROR_CODES } from './uploads.ts';
 
 const COMMON_ERROR_CODES = [
   'invalid_request',
@@ -13,7 +15,12 @@ const COMMON_ERROR_CODES = [
   'internal_error',
 ] as const;
 
-export const ERROR_CODES = [...COMMON_ERROR_CODES, ...AUTH_ERROR_CODES] as const;
+export const ERROR_CODES = [
+  ...COMMON_ERROR_CODES,
+  ...AUTH_ERROR_CODES,
+  ...SAMPLE_ERROR_CODES,
+  ...UPLOAD_ERROR_CODES,
+] as const;
 export type ErrorCode = (typeof ERROR_CODES)[number];
 
 /** The values behind a refusal, so that the app can word it in the reader's language. */
