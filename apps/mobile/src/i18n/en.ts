@@ -1,0 +1,39 @@
+import { account } from './en/account.ts';
+import { activity } from './en/activity.ts';
+import { arranger } from './en/arranger.ts';
+import { common } from './en/common.ts';
+import { community } from './en/community.ts';
+import { editor } from './en/editor.ts';
+import { errors } from './en/errors.ts';
+import { exportText } from './en/export.ts';
+import { invite } from './en/invite.ts';
+import { mixer } from './en/mixer.ts';
+import { music } from './en/music.ts';
+import { patterns } from './en/patterns.ts';
+import { samples } from './en/samples.ts';
+import { signIn } from './en/signIn.ts';
+import { songs } from './en/songs.ts';
+import { songSettings } from './en/songSettings.ts';
+import { sound } from './en/sound.ts';
+import { sync } from './en/sync.ts';
+
+export const en = {
+  account,
+  activity,
+  arranger,
+  common,
+  community,
+  editor,
+  errors,
+  export: exportText,
+  invite,
+  mixer,
+  music,
+  patterns,
+  samples,
+  signIn,
+  songs,
+  songSettings,
+  sound,
+  sync,
+};

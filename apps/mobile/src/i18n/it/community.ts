@@ -1,0 +1,3 @@
+import type { community as en } from '../en/community.ts';
+
+export const community: typeof en = {};

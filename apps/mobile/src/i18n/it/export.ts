@@ -1,0 +1,3 @@
+import type { exportText as en } from '../en/export.ts';
+
+export const exportText: typeof en = {};

@@ -1,0 +1,3 @@
+import type { sound as en } from '../en/sound.ts';
+
+export const sound: typeof en = {};

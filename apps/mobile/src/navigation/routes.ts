@@ -1,0 +1,40 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SamplerKind } from '@stepjam/core/song';
+
+export type EditorTab = 'patterns' | 'arranger' | 'mixer';
+
+export type TabRoutes = {
+  Songs: undefined;
+  Community: undefined;
+  Samples: undefined;
+};
+
+export type Routes = {
+  SignIn: undefined;
+  EnterCode: { email: string };
+  ChooseName: undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  NewSong: undefined;
+  AcceptInvitation: { token: string };
+  Account: undefined;
+  Blocked: undefined;
+
+  /** Beside `songId`, the parameters name a place to jump to. */
+  SongEditor: { songId: string; tab?: EditorTab; pattern?: number; samplerId?: string };
+  SamplerDetail: { songId: string; samplerId: string };
+  NoteDetail: { songId: string; pattern: number; samplerId: string; step: number; pitch: number };
+  SongSettings: { songId: string };
+  Invite: { songId: string };
+  Activity: { songId: string; tab?: 'edits' | 'versions' };
+  Export: { songId: string };
+
+  /** Adds a sampler of that kind or, given `samplerId`, swaps that sampler's sound. */
+  SamplePicker: { songId: string; kind: SamplerKind; samplerId?: string };
+  UploadSample: undefined;
+  EditSample: { sampleId: string };
+  Credits: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -1,0 +1,54 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { Action } from './action.ts';
+import { Button } from './Button.tsx';
+import { Text } from './Text.tsx';
+import { colors, radius, space } from './theme.ts';
+
+const TONES = {
+  info: { Icon: Info, color: colors.quiet },
+  offline: { Icon: CloudOff, color: colors.warning },
+  warning: { Icon: TriangleAlert, color: colors.warning },
+  error: { Icon: CircleAlert, color: colors.danger },
+} as const;
+
+interface Props {
+  message: string;
+  tone?: keyof typeof TONES;
+  action?: Action;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+}
+
+/** A notice that stays for as long as it is true. */
+export function Banner({ message, tone = 'info', action, style, testID }: Props): ReactNode {
+  const { Icon, color } = TONES[tone];
+
+  return (
+    <View testID={testID} style={[styles.banner, style]}>
+      <Icon color={color} size={18} />
+      <Text role="alert" aria-live="polite" variant="detail" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button variant="link" compact {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
+  },
+  message: { flex: 1, paddingHorizontal: 10, paddingVertical: space.sm },
+});

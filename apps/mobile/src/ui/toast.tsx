@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { toast, Toaster } from 'sonner-native';
+
+import type { Action } from './action.ts';
+import { colors, radius, size, space, typography } from './theme.ts';
+
+const GLANCE_MS = 3000;
+const READ_AND_ACT_MS = 8000;
+
+interface ToastOptions {
+  tone?: 'success' | 'info' | 'error';
+  action?: Action;
+}
+
+export function showToast(message: string, { tone = 'info', action }: ToastOptions = {}): void {
+  AccessibilityInfo.announceForAccessibility(message);
+
+  toast[tone](message, {
+    // A repeated message renews its toast instead of stacking another.
+    id: message,
+    duration: action || tone === 'error' ? READ_AND_ACT_MS : GLANCE_MS,
+    action: action && {
+      label: action.label,
+      onClick: () => {
+        toast.dismiss(message);
+        action.onPress();
+      },
+    },
+  });
+}
+
+export function ToastHost(): ReactNode {
+  return (
+    <Toaster
+      theme="dark"
+      position="top-center"
+      toastOptions={{
+        style: styles.toast,
+        titleStyle: styles.title,
+        actionButtonStyle: styles.action,
+        actionButtonTextStyle: styles.actionLabel,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { padding: space.md, borderRadius: radius.lg, backgroundColor: colors.line },
+  title: { ...typography.label, lineHeight: 20, color: colors.text },
+  action: {
+    minHeight: size.touch,
+    justifyContent: 'center',
+    borderWidth: 0,
+    borderRadius: radius.md,
+    backgroundColor: colors.panel,
+  },
+  actionLabel: { ...typography.label, color: colors.accent },
+});
