@@ -1,0 +1,59 @@
+import { fastifyCompress } from '@fastify/compress';
+import { fastifyHelmet } from '@fastify/helmet';
+import {
+  fastify,
+  type FastifyInstance,
+  type RawReplyDefaultExpression,
+  type RawRequestDefaultExpression,
+  type RawServerDefault,
+} from 'fastify';
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from 'fastify-type-provider-zod';
+
+import type { Logger } from '../monitoring/logger.ts';
+import { ApiError } from './ApiError.ts';
+import { sendError } from './sendError.ts';
+
+/** Long enough for the largest request on a slow link, and an end to one that never finishes. */
+const REQUEST_TIMEOUT_MS = 120_000;
+
+/** Fastify, with requests and replies typed by their zod schemas. */
+export type App = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  Logger,
+  ZodTypeProvider
+>;
+
+/** What all routes share: validation, the shape of errors, security headers and compression. */
+export async function createHttpApp(logger: Logger, trustedProxies: string[]): Promise<App> {
+  const app = fastify({
+    loggerInstance: logger,
+    trustProxy: trustedProxies,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+    // A request that arrives during shutdown is served, and its connection then closed.
+    return503OnClosing: false,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError(404, 'not_found', 'There is no such route.');
+  });
+
+  await app.register(fastifyHelmet, {
+    // HSTS already keeps an https site on https, and a local server has nothing to upgrade to.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    // Other sites may embed a published render. No cookie exists for them to ride on.
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+  });
+  await app.register(fastifyCompress, { globalDecompression: false });
+
+  return app;
+}

@@ -1,0 +1,39 @@
+import { buildApp } from './app.ts';
+import { migrate } from './db/migrate.ts';
+import { closeDependencies, openDependencies, type Dependencies } from './dependencies.ts';
+import type { App } from './http/createHttpApp.ts';
+import { startWorker } from './jobs/startWorker.ts';
+import type { Logger } from './monitoring/logger.ts';
+import type { Settings } from './settings.ts';
+
+export interface Server {
+  app: App;
+  dependencies: Dependencies;
+  listen(): Promise<void>;
+  /** Lets the requests and jobs under way finish, then closes every connection. */
+  close(): Promise<void>;
+}
+
+/** The life of one server process: migrate, seed, run jobs, listen, and close in reverse. */
+export async function createServer(settings: Settings, logger: Logger): Promise<Server> {
+  await migrate(settings.databaseUrl, logger);
+
+  const dependencies = await openDependencies(settings, logger);
+  const { app, jobs } = await buildApp(dependencies);
+  const worker = await startWorker(jobs, dependencies.database.pool, logger);
+
+  return {
+    app,
+    dependencies,
+
+    async listen() {
+      await app.listen({ host: settings.host, port: settings.port });
+    },
+
+    async close() {
+      await app.close();
+      await worker.stop();
+      await closeDependencies(dependencies);
+    },
+  };
+}
