@@ -1,6 +1,9 @@
 import { z } from 'zod';
 
 import { AUTH_ERROR_CODES } from './auth.ts';
+import { HISTORY_ERROR_CODES } from './history.ts';
+import { SOCKET_ERROR_CODES } from './socket.ts';
+import { SONG_ERROR_CODES } from './songs.ts';
 import { SAMPLE_ERROR_CODES } from './samples.ts';
 import { UPLOAD_ERROR_CODES } from './uploads.ts';
 
@@ -18,6 +21,9 @@ const COMMON_ERROR_CODES = [
 export const ERROR_CODES = [
   ...COMMON_ERROR_CODES,
   ...AUTH_ERROR_CODES,
+  ...SONG_ERROR_CODES,
+  ...SOCKET_ERROR_CODES,
+  ...HISTORY_ERROR_CODES,
   ...SAMPLE_ERROR_CODES,
   ...UPLOAD_ERROR_CODES,
 ] as const;
