@@ -1,7 +1,8 @@
-import { err, ok, Result, ResultAsync } from 'neverthrow';
+import { err, ok, ResultAsync, type Result } from 'neverthrow';
 import type { ZodType } from 'zod';
 
 import { TIMEOUT, toFailure, UNREACHABLE, type ApiFailure } from './failure.ts';
+import { parseJson } from './parseJson.ts';
 
 export const TIMEOUT_MS = 8000;
 
@@ -56,8 +57,6 @@ interface HttpDependencies {
   onSignedOut?: () => void;
 }
 
-const parseJson = Result.fromThrowable((text: string): unknown => JSON.parse(text));
-
 export function createHttp({ fetch, serverUrl, token, onSignedOut }: HttpDependencies): Http {
   async function exchange(request: HttpRequest): Promise<Result<HttpReply, ApiFailure>> {
     const timeout = new AbortController();
@@ -71,7 +70,7 @@ export function createHttp({ fetch, serverUrl, token, onSignedOut }: HttpDepende
         signal: timeout.signal,
       });
       const { status, headers } = response;
-      const body = parseJson(await response.text()).unwrapOr(undefined);
+      const body = parseJson(await response.text());
 
       if (!response.ok) return err(toFailure(status, body, headers.get('Retry-After')));
       return ok({ status, headers, body });

@@ -1,0 +1,96 @@
+import type { LoggedEdit } from '@stepjam/core/api/sync';
+import type { Result } from 'neverthrow';
+
+import type { AbsenceTracker } from './absence.ts';
+import type { LocalSong } from './localSong.ts';
+import type { Snapshot, SongCache } from './songCache.ts';
+
+/** Takes what the server says of a song into the replica and the cache, in order of version. */
+export interface Inbox {
+  /** Starts from the song as it was cached, if it was. */
+  load(): void;
+  /** Folds the cached edits into a new snapshot. */
+  save(): void;
+  receiveSong(snapshot: Snapshot): void;
+  /** Edits that arrive before their turn wait for it, and repeats are ignored. */
+  receiveEdits(edits: readonly LoggedEdit[], lastSeq?: number): Result<void, 'diverged'>;
+}
+
+interface InboxDependencies {
+  cache: SongCache;
+  absence: AbsenceTracker;
+  userId: string;
+  onOthersEdit: (edit: LoggedEdit) => void;
+}
+
+export function createInbox(local: LocalSong, dependencies: InboxDependencies): Inbox {
+  const { cache, absence, userId, onOthersEdit } = dependencies;
+  const { outbox, replica } = local;
+  const early = new Map<number, LoggedEdit>();
+
+  function takeEditsInTurn(): LoggedEdit[] {
+    const edits: LoggedEdit[] = [];
+    let { version } = replica.confirmed();
+
+    for (let next = early.get(version + 1); next; next = early.get(version + 1)) {
+      edits.push(next);
+      version += 1;
+    }
+    for (const waiting of early.keys()) if (waiting <= version) early.delete(waiting);
+
+    return edits;
+  }
+
+  function reset({ song, version, details, handled }: Snapshot): void {
+    replica.reset({ song, version, lastSeq: outbox.lastSeqAmong(handled) });
+    absence.noteOthersEdits();
+    local.publish({ status: 'ready', details });
+  }
+
+  function advance(edits: readonly LoggedEdit[], lastSeq: number): Result<void, 'diverged'> {
+    const theirs = edits.filter((edit) => edit.userId !== userId);
+
+    return replica.advance(edits, lastSeq).map(() => {
+      if (theirs.length > 0) absence.noteOthersEdits();
+      local.publish();
+      if (!absence.isAway()) theirs.forEach(onOthersEdit);
+    });
+  }
+
+  return {
+    load() {
+      const cached = cache.read(local.id);
+      if (!cached) return;
+
+      reset(cached.snapshot);
+      advance(cached.edits, 0);
+    },
+
+    save() {
+      const { status, details } = local.store.getState();
+      if (status !== 'ready' || !details) return;
+
+      const { song, version, lastSeq } = replica.confirmed();
+      cache.write({
+        song,
+        version,
+        details,
+        handled: { clientId: outbox.sendingClientId(), lastSeq },
+      });
+    },
+
+    receiveSong(snapshot) {
+      cache.write(snapshot);
+      reset(snapshot);
+    },
+
+    receiveEdits(received, lastSeq = 0) {
+      for (const edit of received) early.set(edit.version, edit);
+
+      const edits = takeEditsInTurn();
+      return advance(edits, lastSeq).map(() =>
+        edits.forEach((edit) => cache.append(local.id, edit)),
+      );
+    },
+  };
+}

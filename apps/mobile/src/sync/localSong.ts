@@ -1,0 +1,66 @@
+import { applyChanges, type Change } from '@stepjam/core/song';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Outbox } from './outbox.ts';
+import { createReplica, type Replica } from './replica.ts';
+import type { SongState } from './types.ts';
+import { createUndoHistory, type UndoHistory } from './undoHistory.ts';
+
+type DerivedState = Pick<
+  SongState,
+  'song' | 'savedSong' | 'version' | 'pendingCount' | 'canUndo' | 'canRedo'
+>;
+
+/** All that this phone holds of one song, and the store through which screens see it. */
+export interface LocalSong {
+  readonly id: string;
+  readonly outbox: Outbox;
+  readonly replica: Replica;
+  readonly history: UndoHistory;
+  readonly store: StoreApi<SongState>;
+  setDraft(changes: readonly Change[] | null): void;
+  /** Brings the store in line with the parts above, in one update. */
+  publish(alongside?: Partial<SongState>): void;
+}
+
+export function createLocalSong(id: string, outbox: Outbox): LocalSong {
+  const replica = createReplica(id, outbox);
+  const history = createUndoHistory();
+  let draft: readonly Change[] | null = null;
+
+  function derive(): DerivedState {
+    const savedSong = replica.shown();
+    const drafted = draft && applyChanges(savedSong, draft);
+
+    return {
+      song: drafted?.isOk() ? drafted.value.song : savedSong,
+      savedSong,
+      version: replica.confirmed().version,
+      pendingCount: outbox.edits.size,
+      canUndo: history.next('undo') !== undefined,
+      canRedo: history.next('redo') !== undefined,
+    };
+  }
+
+  const store = createStore<SongState>(() => ({
+    ...derive(),
+    details: null,
+    status: 'loading',
+    isOffline: false,
+    others: [],
+    absence: null,
+    conflicts: [],
+  }));
+
+  return {
+    id,
+    outbox,
+    replica,
+    history,
+    store,
+    publish: (alongside) => store.setState({ ...derive(), ...alongside }),
+    setDraft(changes) {
+      draft = changes;
+    },
+  };
+}

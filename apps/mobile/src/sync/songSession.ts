@@ -1,0 +1,120 @@
+import type { LoggedEdit } from '@stepjam/core/api/sync';
+
+import { markSeen } from '../api/songs.ts';
+import { createAbsenceTracker } from './absence.ts';
+import { createEditing } from './editing.ts';
+import { createEmitter } from './emitter.ts';
+import { createFollower } from './follower.ts';
+import { createInbox } from './inbox.ts';
+import { startLink, type LinkDependencies } from './link.ts';
+import type { LocalSong } from './localSong.ts';
+import type { SongCache } from './songCache.ts';
+import type { OpenSong } from './types.ts';
+
+export type Phase = 'stopped' | 'background' | 'foreground';
+
+/** A song in memory, whether it is open on a screen or only has edits left to send. */
+export interface SongSession extends OpenSong {
+  isHeld: () => boolean;
+  setPhase: (phase: Phase) => void;
+}
+
+interface SessionDependencies extends LinkDependencies {
+  cache: SongCache;
+  userId: string;
+  onClosed: (songId: string) => void;
+}
+
+export function createSongSession(
+  local: LocalSong,
+  dependencies: SessionDependencies,
+): SongSession {
+  const { http, cache, notify, onClosed } = dependencies;
+  const { id, store } = local;
+  let phase: Phase = 'stopped';
+  let holderCount = 0;
+  let isWatched = false;
+
+  const incomingEdits = createEmitter<LoggedEdit>();
+  const absence = createAbsenceTracker(local);
+  const inbox = createInbox(local, { ...dependencies, absence, onOthersEdit: incomingEdits.emit });
+  inbox.load();
+
+  const follower = createFollower(local, {
+    ...dependencies,
+    inbox,
+    isRunning: () => phase !== 'stopped',
+    onCaughtUp() {
+      if (isWatched) absence.arrive();
+    },
+    onLostAccess(status) {
+      cache.remove(id);
+      connection.send({ type: 'DISCONNECT' });
+      store.setState({ status, isOffline: false, others: [], absence: null });
+    },
+  });
+  const { sending, connection } = startLink(local, follower, dependencies);
+
+  function connect(): void {
+    // Access can come back, with an invitation or when the song turns public.
+    if (store.getState().status !== 'ready') store.setState({ status: 'loading' });
+    connection.send({ type: 'CONNECT' });
+  }
+
+  function leave(): void {
+    connection.send({ type: 'DISCONNECT' });
+    store.setState({ isOffline: false, others: [] });
+    absence.leave();
+    inbox.save();
+
+    const { status, version } = store.getState();
+    if (status === 'ready' && phase !== 'stopped')
+      void markSeen(http, id, version).map(() => onClosed(id));
+  }
+
+  function updateWatching(): void {
+    const wasWatched = isWatched;
+    isWatched = phase === 'foreground' && holderCount > 0;
+
+    if (isWatched && !wasWatched) connect();
+    if (wasWatched && !isWatched) leave();
+  }
+
+  function release(): void {
+    holderCount -= 1;
+    updateWatching();
+    if (holderCount > 0) return;
+
+    const isReady = store.getState().status === 'ready';
+    local.setDraft(null);
+    local.publish({ absence: null, status: isReady ? 'ready' : 'loading' });
+  }
+
+  return {
+    ...createEditing(local, (reason) => notify({ kind: 'refused', reason })),
+    id,
+    store,
+    incomingEdits,
+    isHeld: () => holderCount > 0,
+    setPlace: (place) => connection.send({ type: 'MOVED', place }),
+    dismissAbsence: () => store.setState({ absence: null }),
+    dismissConflicts: () => store.setState({ conflicts: [] }),
+
+    hold() {
+      holderCount += 1;
+      updateWatching();
+      return release;
+    },
+
+    setPhase(next) {
+      phase = next;
+      sending.send({ type: phase === 'stopped' ? 'STOP' : 'START' });
+      updateWatching();
+    },
+
+    refresh() {
+      if (isWatched) connect();
+      sending.send({ type: 'RETRY' });
+    },
+  };
+}
