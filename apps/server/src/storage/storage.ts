@@ -28,7 +28,22 @@ export class StorageError extends Error {
 
 const SAFE_PATH = /^[\w-]+(\/[\w-]+)*(\.\w+)?$/;
 
-/** Throws on a path that could lead out of the media folder. */
+/** False for any path that could lead out of the media folder. */
+export function isSafePath(path: string): boolean {
+  return SAFE_PATH.test(path);
+}
+
 export function assertSafePath(path: string): void {
-  if (!SAFE_PATH.test(path)) throw new RangeError(`Not a storage path: ${JSON.stringify(path)}`);
+  if (!isSafePath(path)) throw new RangeError(`Not a storage path: ${JSON.stringify(path)}`);
+}
+
+/** Opens a file that the database says is there, so that its absence is a fault of the storage. */
+export async function openFile(
+  storage: Storage,
+  path: string,
+  range?: ByteRange,
+): Promise<Readable> {
+  const content = await storage.get(path, range);
+  if (!content) throw new StorageError(new Error(`${path} is missing`));
+  return content;
 }

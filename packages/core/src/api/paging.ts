@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { idSchema } from '../song/index.ts';
 import { lineOfText } from './text.ts';
 
 export const PAGE_SIZE = 30;
@@ -12,6 +13,6 @@ export const searchSchema = z.union([z.string().trim().length(0), lineOfText(MAX
 export const cursorSchema = z
   .string()
   .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([z.iso.datetime().startsWith('2'), z.uuid()]))
+  .pipe(z.tuple([z.iso.datetime().startsWith('2'), idSchema]))
   .transform(([time, id]) => ({ time, id }));
 export type Cursor = z.infer<typeof cursorSchema>;

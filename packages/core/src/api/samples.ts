@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_SAMPLE_NAME_LENGTH } from '../samples/limits.ts';
+import { idSchema } from '../song/index.ts';
 import { soundOriginSchema } from './library.ts';
 import { cursorSchema, searchSchema } from './paging.ts';
 import { lineOfText } from './text.ts';
@@ -36,10 +37,10 @@ const categorySchema = z.enum(SAMPLE_CATEGORIES);
 const basePitchSchema = z.int().min(0).max(127).nullable();
 
 export const sampleSchema = z.object({
-  id: z.uuid(),
+  id: idSchema,
   source: z.enum(['builtin', 'user']),
   /** Null for a built-in sound, and once the uploader's account is deleted. */
-  ownerId: z.uuid().nullable(),
+  ownerId: idSchema.nullable(),
   ownerName: z.string().nullable(),
   /** Where a built-in sound comes from, which settles its licence. */
   origin: soundOriginSchema.nullable(),
@@ -57,6 +58,8 @@ export const sampleSchema = z.object({
   peaks: z.array(z.number()),
 });
 export type Sample = z.infer<typeof sampleSchema>;
+
+export const sampleParamsSchema = z.object({ id: idSchema });
 
 /** `GET /samples`. Only `community` is paged. */
 export const sampleListQuerySchema = z.object({
@@ -91,7 +94,7 @@ export const newSampleRequestSchema = sampleDetailsSchema
   .extend({ shared: z.boolean().default(false), sizeBytes: z.int().min(0) });
 export type NewSampleRequest = z.infer<typeof newSampleRequestSchema>;
 
-export const newSampleReplySchema = z.object({ id: z.uuid() });
+export const newSampleReplySchema = z.object({ id: idSchema });
 
 /** `PATCH /samples/:id` */
 export const updateSampleRequestSchema = sampleDetailsSchema

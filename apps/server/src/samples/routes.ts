@@ -1,0 +1,99 @@
+import {
+  sampleListQuerySchema,
+  sampleListSchema,
+  sampleParamsSchema,
+  sampleSchema,
+  songSamplesSchema,
+  updateSampleRequestSchema,
+} from '@stepjam/core/api/samples';
+import { songParamsSchema } from '@stepjam/core/api/songs';
+
+import { callerOf } from '../http/authentication.ts';
+import type { App } from '../http/createHttpApp.ts';
+import type { MediaDependencies } from '../media/dependencies.ts';
+import { requireAccess } from '../songs/access.ts';
+import { deleteSample, updateSample } from './manageSamples.ts';
+import { listSamples, listSongSamples, readSample } from './readSamples.ts';
+import { registerSampleUploadRoutes } from './uploadRoutes.ts';
+
+export function registerSampleRoutes(app: App, dependencies: MediaDependencies): void {
+  const { database } = dependencies;
+
+  registerSampleUploadRoutes(app, dependencies);
+
+  app.get(
+    '/samples',
+    {
+      schema: {
+        summary: "List built-in samples, my own or the community's",
+        querystring: sampleListQuerySchema,
+        response: { 200: sampleListSchema },
+      },
+    },
+    (request) => listSamples(database, callerOf(request).userId, request.query),
+  );
+
+  app.get(
+    '/songs/:id/samples',
+    {
+      schema: {
+        summary: 'List every sample that was ever added to a song',
+        params: songParamsSchema,
+        response: { 200: songSamplesSchema },
+      },
+    },
+    (request) =>
+      database.asUser(callerOf(request).userId, async (tx) => {
+        await requireAccess(tx, request.params.id, 'read');
+        return { samples: await listSongSamples(tx, request.params.id) };
+      }),
+  );
+
+  app.get(
+    '/samples/:id',
+    {
+      schema: {
+        summary: 'Read a sample',
+        params: sampleParamsSchema,
+        response: { 200: sampleSchema },
+      },
+    },
+    (request) =>
+      database.asUser(callerOf(request).userId, (tx) => readSample(tx, request.params.id)),
+  );
+
+  app.patch(
+    '/samples/:id',
+    {
+      schema: {
+        summary: 'Rename, share or unshare one of my samples',
+        params: sampleParamsSchema,
+        body: updateSampleRequestSchema,
+        response: { 200: sampleSchema },
+      },
+    },
+    (request) => {
+      const { userId } = callerOf(request);
+
+      return database.asUser(userId, async (tx) => {
+        await updateSample(tx, userId, request.params.id, request.body);
+        return readSample(tx, request.params.id);
+      });
+    },
+  );
+
+  app.delete(
+    '/samples/:id',
+    {
+      schema: {
+        summary: 'Delete one of my samples, or cancel its upload',
+        params: sampleParamsSchema,
+      },
+    },
+    async (request, reply) => {
+      const { userId } = callerOf(request);
+      await database.asUser(userId, (tx) => deleteSample(tx, userId, request.params.id));
+      return reply.status(204).send();
+    },
+  );
+}

@@ -1,0 +1,74 @@
+import {
+  newSampleReplySchema,
+  newSampleRequestSchema,
+  sampleParamsSchema,
+  sampleSchema,
+} from '@stepjam/core/api/samples';
+import { uploadProgressSchema } from '@stepjam/core/api/uploads';
+
+import { callerOf } from '../http/authentication.ts';
+import type { App } from '../http/createHttpApp.ts';
+import type { MediaDependencies } from '../media/dependencies.ts';
+import { offsetHeaders, readChunk } from '../uploads/chunk.ts';
+import { receiveChunk } from '../uploads/receiveChunk.ts';
+import { requireUpload, resumeOffset, type Upload } from '../uploads/upload.ts';
+import { readSample } from './readSamples.ts';
+import { beginSample, SAMPLE_DESTINATION, samplePath } from './uploadSample.ts';
+
+export function registerSampleUploadRoutes(app: App, dependencies: MediaDependencies): void {
+  const { database } = dependencies;
+
+  function uploadOf(userId: string, sampleId: string): Promise<Upload> {
+    return database.asUser(userId, (tx) => requireUpload(tx, samplePath(userId, sampleId)));
+  }
+
+  app.post(
+    '/samples',
+    {
+      schema: {
+        summary: 'Begin uploading a sample',
+        body: newSampleRequestSchema,
+        response: { 200: newSampleReplySchema },
+      },
+    },
+    async (request) => {
+      const { userId } = callerOf(request);
+      return { id: await database.asUser(userId, (tx) => beginSample(tx, userId, request.body)) };
+    },
+  );
+
+  app.head(
+    '/samples/:id/content',
+    { schema: { summary: "Learn where to resume a sample's upload", params: sampleParamsSchema } },
+    async (request, reply) => {
+      const upload = await uploadOf(callerOf(request).userId, request.params.id);
+      return reply.headers(offsetHeaders(resumeOffset(upload))).send();
+    },
+  );
+
+  app.put(
+    '/samples/:id/content',
+    {
+      schema: {
+        summary: "Send a chunk of a sample's WAV file",
+        params: sampleParamsSchema,
+        response: { 200: sampleSchema, 202: uploadProgressSchema },
+      },
+    },
+    async (request, reply) => {
+      const { userId } = callerOf(request);
+      const { id } = request.params;
+
+      const upload = await uploadOf(userId, id);
+      const offset = await receiveChunk(
+        dependencies,
+        upload,
+        readChunk(request),
+        SAMPLE_DESTINATION,
+      );
+      if (offset < upload.sizeBytes) return reply.status(202).send({ offset });
+
+      return database.asUser(userId, (tx) => readSample(tx, id));
+    },
+  );
+}
