@@ -1,5 +1,5 @@
 import { HEARTBEAT_INTERVAL_MS, type Place } from '@stepjam/core/api/socket';
-import { assign, not, sendTo, setup, stateIn } from 'xstate';
+import { assign, sendTo, setup, stateIn } from 'xstate';
 
 import { backOffMs } from './backOff.ts';
 import { socketActor, type SocketInput } from './socketActor.ts';
@@ -99,8 +99,8 @@ export const connectionMachine = setup({
             waiting: { after: { [POLL_INTERVAL_MS]: 'due' } },
             due: {
               always: [
-                { guard: not(stateIn('#open')), target: 'waiting', actions: 'catchUp' },
-                { target: 'waiting' },
+                { guard: stateIn('#open'), target: 'waiting' },
+                { target: 'waiting', actions: 'catchUp' },
               ],
             },
           },

@@ -92,8 +92,7 @@ export const outboxMachine = setup({
 
     confirmed: {
       entry: ['settle', assign({ failureCount: 0 })],
-      // An eventless transition would be chosen before `settle` has emptied the outbox.
-      after: { 0: 'idle' },
+      always: 'idle',
     },
 
     waiting: {
