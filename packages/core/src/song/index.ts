@@ -2,6 +2,7 @@ export * from './applyEdit.ts';
 export * from './change.ts';
 export * from './content.ts';
 export * from './defaults.ts';
+export * from './diff.ts';
 export * from './invert.ts';
 export * from './keys.ts';
 export * from './limits.ts';
