@@ -1,5 +1,7 @@
 create type song_visibility as enum ('public', 'private');
 
+create domain fraction as double precision check (value between 0 and 1);
+
 create table songs (
   id uuid primary key,
   owner_id uuid not null references users on delete cascade,
@@ -7,11 +9,17 @@ create table songs (
   title text not null check (char_length(title) between 1 and 60),
   bpm integer not null check (bpm between 40 and 240),
   swing integer not null check (swing between 0 and 75),
+  master_volume fraction not null,
+  delay_steps integer not null check (delay_steps between 1 and 8),
+  delay_feedback fraction not null,
+  reverb_size fraction not null,
 
   -- The number of edits so far.
   version integer not null default 0,
-  -- The first measure of a few tracks, one bit a step, for lists to draw.
-  thumbnail integer[] not null default '{}',
+  -- Replaced by every write, so that a server can tell whether its copy of the song is current.
+  revision uuid not null default gen_random_uuid(),
+  -- The first measure of a few tracks, for lists to draw.
+  thumbnail jsonb not null default '[]',
   -- Between them, these two give any reader the last version that someone else made. The id has no
   -- foreign key, because the index for one would have to be rewritten by every edit.
   last_editor_id uuid,

@@ -51,8 +51,8 @@ return coalesce(song_standing(song, current_user_id()) = 'creator', false);
 alter table songs enable row level security;
 grant select, insert on songs to stepjam_user;
 grant update (
-  visibility, title, bpm, swing,
-  version, thumbnail, last_editor_id, version_before_last_editor, updated_at, deleted_at
+  visibility, title, bpm, swing, master_volume, delay_steps, delay_feedback, reverb_size,
+  version, revision, thumbnail, last_editor_id, version_before_last_editor, updated_at, deleted_at
 ) on songs to stepjam_user;
 
 -- The first half spares a list of public songs one function call a row.

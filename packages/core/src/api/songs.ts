@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, settingsSchema } from '../song/index.ts';
+import { idSchema, samplerSchema, settingsSchema } from '../song/index.ts';
 
 export const SONG_ERROR_CODES = ['song_deleted', 'song_limit'] as const;
 
@@ -28,8 +28,11 @@ export const songParamsSchema = z.object({ id: idSchema });
 export const personSchema = z.object({ id: idSchema, displayName: z.string() });
 export type Person = z.infer<typeof personSchema>;
 
-/** The first measure of up to four tracks. Bit `n` of each number is set if step `n` has a note. */
-export const thumbnailSchema = z.array(z.int());
+/** The first measure of a few tracks. Bit `n` of `steps` is set if step `n` has a note. */
+export const thumbnailSchema = z.array(
+  samplerSchema.pick({ kind: true, slot: true }).extend({ steps: z.int() }),
+);
+export type Thumbnail = z.infer<typeof thumbnailSchema>;
 
 /** The original that a remix credits. Its id is null once it is gone or closed to the reader. */
 export const remixCreditSchema = z.object({
