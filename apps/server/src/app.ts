@@ -1,10 +1,21 @@
+import { createAccountJobs } from './account/jobs.ts';
+import { deletionPages } from './account/pageRoutes.tsx';
 import { registerAccountRoutes } from './account/routes.ts';
+import { createAuthJobs } from './auth/jobs.ts';
 import { registerAuthRoutes } from './auth/routes.ts';
 import type { Dependencies } from './dependencies.ts';
 import { requireSignIn } from './http/authentication.ts';
 import { createHttpApp, type App } from './http/createHttpApp.ts';
+import { registerOpenApi } from './http/openApi.ts';
+import { createInvitationJobs } from './invitations/jobs.ts';
+import { registerInvitationRoutes } from './invitations/routes.ts';
 import type { Job } from './jobs/job.ts';
+import { registerLinkRoutes } from './links/routes.tsx';
+import { createMediaJobs } from './media/jobs.ts';
+import { registerMediaRoutes } from './media/routes.ts';
 import { registerHealthRoutes } from './monitoring/routes.ts';
+import { registerSampleRoutes } from './samples/routes.ts';
+import { acceptChunks } from './uploads/chunk.ts';
 
 /** Wires every feature's routes and jobs. Nothing listens or runs yet. */
 export async function buildApp(dependencies: Dependencies): Promise<{ app: App; jobs: Job[] }> {
@@ -12,12 +23,24 @@ export async function buildApp(dependencies: Dependencies): Promise<{ app: App; 
 
   const app = await createHttpApp(logger, settings.trustedProxies);
   requireSignIn(app, (token) => sessions.findCaller(token));
+  acceptChunks(app);
+  await registerOpenApi(app, settings.publicUrl);
 
   registerHealthRoutes(app, dependencies);
   registerAuthRoutes(app, dependencies);
   registerAccountRoutes(app, dependencies);
+  await app.register(deletionPages, dependencies);
+  registerInvitationRoutes(app, dependencies);
+  registerLinkRoutes(app, dependencies);
+  registerMediaRoutes(app, dependencies);
+  registerSampleRoutes(app, dependencies);
 
-  const jobs: Job[] = [];
+  const jobs = [
+    ...createAuthJobs(dependencies),
+    ...createAccountJobs(dependencies),
+    ...createInvitationJobs(dependencies),
+    ...createMediaJobs(dependencies),
+  ];
 
   return { app, jobs };
 }

@@ -4,8 +4,12 @@ import { createSessions, type Sessions } from './auth/sessions.ts';
 import { connectBus, type Bus } from './db/bus.ts';
 import { createDatabase, type Database } from './db/database.ts';
 import { createRateLimits, type RateLimits } from './http/rateLimits.ts';
+import { createMailer, type Mailer } from './mail/mailer.tsx';
 import type { Logger } from './monitoring/logger.ts';
 import type { Settings } from './settings.ts';
+import { createAccessChanges, type AccessChanges } from './songs/accessChanges.ts';
+import { createStorage } from './storage/createStorage.ts';
+import type { Storage } from './storage/storage.ts';
 
 /** The parts that features share. Each feature names the ones it needs. */
 export interface Dependencies {
@@ -15,7 +19,10 @@ export interface Dependencies {
   database: Database;
   bus: Bus;
   sessions: Sessions;
+  accessChanges: AccessChanges;
   rateLimits: RateLimits;
+  mailer: Mailer;
+  storage: Storage;
 }
 
 export async function openDependencies(settings: Settings, logger: Logger): Promise<Dependencies> {
@@ -29,7 +36,10 @@ export async function openDependencies(settings: Settings, logger: Logger): Prom
     database,
     bus,
     sessions: createSessions(database, bus),
+    accessChanges: createAccessChanges(bus),
     rateLimits: createRateLimits(database.pool, settings.rateLimitMultiplier),
+    mailer: createMailer(settings.smtpUrl, settings.mailFrom, logger),
+    storage: createStorage(settings.storage),
   };
 }
 

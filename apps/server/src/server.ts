@@ -4,6 +4,7 @@ import { closeDependencies, openDependencies, type Dependencies } from './depend
 import type { App } from './http/createHttpApp.ts';
 import { startWorker } from './jobs/startWorker.ts';
 import type { Logger } from './monitoring/logger.ts';
+import { collectMetrics, createMetricsApp } from './monitoring/metrics.ts';
 import type { Settings } from './settings.ts';
 
 export interface Server {
@@ -22,17 +23,20 @@ export async function createServer(settings: Settings, logger: Logger): Promise<
   const { app, jobs } = await buildApp(dependencies);
   const worker = await startWorker(jobs, dependencies.database.pool, logger);
 
+  const metricsApp = createMetricsApp(dependencies.metrics);
+  if (settings.metrics) collectMetrics(app, dependencies);
+
   return {
     app,
     dependencies,
 
     async listen() {
+      if (settings.metrics) await metricsApp.listen(settings.metrics);
       await app.listen({ host: settings.host, port: settings.port });
     },
 
     async close() {
-      await app.close();
-      await worker.stop();
+      await Promise.all([app.close(), metricsApp.close(), worker.stop()]);
       await closeDependencies(dependencies);
     },
   };

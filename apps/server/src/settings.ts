@@ -85,8 +85,8 @@ export interface Settings {
   phoneApp: PhoneAppSettings;
   rateLimitMultiplier: number;
   logLevel: Environment['LOG_LEVEL'];
-  metricsHost: string;
-  metricsPort?: number;
+  /** Where Prometheus can read the figures, or null if they are off. */
+  metrics: { host: string; port: number } | null;
   sentryDsn?: string;
 }
 
@@ -118,8 +118,7 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     },
     rateLimitMultiplier: env.RATE_LIMIT_MULTIPLIER,
     logLevel: env.LOG_LEVEL,
-    metricsHost: env.METRICS_HOST,
-    metricsPort: env.METRICS_PORT,
+    metrics: env.METRICS_PORT ? { host: env.METRICS_HOST, port: env.METRICS_PORT } : null,
     sentryDsn: env.SENTRY_DSN,
   };
 }

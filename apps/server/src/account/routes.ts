@@ -4,18 +4,16 @@ import {
   userSchema,
 } from '@stepjam/core/api/auth';
 
-import { slowHash } from '../auth/slowHash.ts';
 import { toUser } from '../auth/toUser.ts';
-import type { Database } from '../db/database.ts';
 import { callerOf, unauthenticated } from '../http/authentication.ts';
 import type { App } from '../http/createHttpApp.ts';
-
-interface AccountDependencies {
-  database: Database;
-}
+import { deleteAccount, type DeletionDependencies } from './deleteAccount.ts';
+import { setPassword } from './setPassword.ts';
 
 /** These act as the owner, because the restricted role cannot read any address or password. */
-export function registerAccountRoutes(app: App, { database }: AccountDependencies): void {
+export function registerAccountRoutes(app: App, dependencies: DeletionDependencies): void {
+  const { database, accessChanges } = dependencies;
+
   app.get(
     '/me',
     { schema: { summary: 'Read my account', response: { 200: userSchema } } },
@@ -26,6 +24,8 @@ export function registerAccountRoutes(app: App, { database }: AccountDependencie
         .where('id', '=', callerOf(request).userId)
         .executeTakeFirstOrThrow(() => unauthenticated());
 
+      // Open sockets show the name in their song's presence.
+      await accessChanges.announce({ userId: user.id });
       return toUser(user);
     },
   );
@@ -47,6 +47,8 @@ export function registerAccountRoutes(app: App, { database }: AccountDependencie
         .returningAll()
         .executeTakeFirstOrThrow(() => unauthenticated());
 
+      // Open sockets show the name in their song's presence.
+      await accessChanges.announce({ userId: user.id });
       return toUser(user);
     },
   );
@@ -55,13 +57,13 @@ export function registerAccountRoutes(app: App, { database }: AccountDependencie
     '/me/password',
     { schema: { summary: 'Set my password', body: setPasswordRequestSchema } },
     async (request, reply) => {
-      const passwordHash = await slowHash(request.body.password);
-      await database.asOwner
-        .updateTable('users')
-        .set({ passwordHash })
-        .where('id', '=', callerOf(request).userId)
-        .execute();
+      await setPassword(database, callerOf(request), request.body.password);
       return reply.status(204).send();
     },
   );
+
+  app.delete('/me', { schema: { summary: 'Delete my account' } }, async (request, reply) => {
+    await deleteAccount(dependencies, callerOf(request).userId);
+    return reply.status(204).send();
+  });
 }

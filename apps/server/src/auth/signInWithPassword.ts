@@ -2,6 +2,8 @@ import type { LoginRequest, SignInReply } from '@stepjam/core/api/auth';
 
 import type { Database } from '../db/database.ts';
 import { ApiError } from '../http/ApiError.ts';
+import { enqueue } from '../jobs/job.ts';
+import { MAIL_CONFIRMATION } from './jobs.ts';
 import { insertSession } from './sessions.ts';
 import { matchesSlowHash, slowHash } from './slowHash.ts';
 import { toUser } from './toUser.ts';
@@ -54,6 +56,7 @@ async function createAccount(
       .executeTakeFirst();
     if (!user) return null;
 
+    await enqueue(tx, MAIL_CONFIRMATION, { email, language });
     return { token: await insertSession(tx, user.id), user: toUser(user), created: true };
   });
 }

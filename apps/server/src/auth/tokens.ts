@@ -1,9 +1,14 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, randomBytes, randomInt } from 'node:crypto';
 
 const TOKEN_BYTES = 32;
 
 export function createToken(): string {
   return randomBytes(TOKEN_BYTES).toString('base64url');
+}
+
+/** A secret that is short enough to type. */
+export function createCode(alphabet: string, length: number): string {
+  return Array.from({ length }, () => alphabet.charAt(randomInt(alphabet.length))).join('');
 }
 
 /** What the database keeps in place of a token. Tokens are too random to need a slow hash. */

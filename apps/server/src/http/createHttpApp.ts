@@ -2,6 +2,7 @@ import { fastifyCompress } from '@fastify/compress';
 import { fastifyHelmet } from '@fastify/helmet';
 import {
   fastify,
+  LogController,
   type FastifyInstance,
   type RawReplyDefaultExpression,
   type RawRequestDefaultExpression,
@@ -15,6 +16,7 @@ import {
 
 import type { Logger } from '../monitoring/logger.ts';
 import { ApiError } from './ApiError.ts';
+import { logRequest } from './logRequest.ts';
 import { sendError } from './sendError.ts';
 
 /** Long enough for the largest request on a slow link, and an end to one that never finishes. */
@@ -33,6 +35,7 @@ export type App = FastifyInstance<
 export async function createHttpApp(logger: Logger, trustedProxies: string[]): Promise<App> {
   const app = fastify({
     loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,
@@ -40,6 +43,7 @@ export async function createHttpApp(logger: Logger, trustedProxies: string[]): P
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
+  app.addHook('onResponse', logRequest);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
@@ -48,10 +52,10 @@ export async function createHttpApp(logger: Logger, trustedProxies: string[]): P
   });
 
   await app.register(fastifyHelmet, {
+    // Only a browser heeds these headers, so `sendPage` adds them and JSON replies go without.
+    global: false,
     // HSTS already keeps an https site on https, and a local server has nothing to upgrade to.
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-    // Other sites may embed a published render. No cookie exists for them to ride on.
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
   });
   await app.register(fastifyCompress, { globalDecompression: false });
 

@@ -2,6 +2,7 @@ import type { ErrorReply } from '@stepjam/core/api/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { isUnavailable } from '../db/isUnavailable.ts';
+import { StorageError } from '../storage/storage.ts';
 import { ApiError } from './ApiError.ts';
 
 /** Validation lists every fault, and a large request can have thousands. */
@@ -11,7 +12,8 @@ const MAX_MESSAGE_LENGTH = 500;
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { statusCode, code, message, details } = toApiError(error);
 
-  if (statusCode >= 500) request.log.error({ err: error }, 'A request failed');
+  const route = request.routeOptions.url;
+  if (statusCode >= 500) request.log.error({ err: error, route }, 'A request failed');
   if (details?.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
 
   const body: ErrorReply = { code, message: message.slice(0, MAX_MESSAGE_LENGTH), details };
@@ -20,6 +22,9 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
 
 function toApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
+  if (error instanceof StorageError) {
+    return new ApiError(503, 'unavailable', 'Media storage is unavailable. Try again later.');
+  }
 
   const { statusCode = 500, message } = error;
   if (statusCode === 413) return new ApiError(413, 'too_large', message);

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 import { AUTH_ERROR_CODES } from './auth.ts';
+import { EXPORT_ERROR_CODES } from './exports.ts';
 import { HISTORY_ERROR_CODES } from './history.ts';
+import { INVITATION_ERROR_CODES } from './invitations.ts';
 import { SOCKET_ERROR_CODES } from './socket.ts';
 import { SONG_ERROR_CODES } from './songs.ts';
 import { SAMPLE_ERROR_CODES } from './samples.ts';
@@ -21,11 +23,13 @@ const COMMON_ERROR_CODES = [
 export const ERROR_CODES = [
   ...COMMON_ERROR_CODES,
   ...AUTH_ERROR_CODES,
+  ...INVITATION_ERROR_CODES,
   ...SONG_ERROR_CODES,
   ...SOCKET_ERROR_CODES,
   ...HISTORY_ERROR_CODES,
   ...SAMPLE_ERROR_CODES,
   ...UPLOAD_ERROR_CODES,
+  ...EXPORT_ERROR_CODES,
 ] as const;
 export type ErrorCode = (typeof ERROR_CODES)[number];
 

@@ -1,0 +1,43 @@
+import { init, linkedErrorsIntegration, pinoIntegration, type ErrorEvent } from '@sentry/node';
+
+const ADDRESS = /[^\s<>()"]+@[\w-]+\.[\w.-]+/g;
+
+/** Bearer and link tokens, their hashes, and invitation codes. */
+const TOKEN = /[\w-]{43,}|\b[0-9A-Z]{16}\b/g;
+
+/**
+ * Reports whatever is logged as an error: crashes, failed requests and failed jobs. Sentry's default
+ * integrations stay off, because they would attach URLs, headers and request bodies.
+ */
+export function startSentry(dsn: string): void {
+  init({
+    dsn,
+    defaultIntegrations: false,
+    integrations: [
+      linkedErrorsIntegration(),
+      pinoIntegration({ error: { levels: ['error', 'fatal'] }, log: { levels: [] } }),
+    ],
+    beforeSend: scrubEvent,
+  });
+}
+
+/** The database and the mail server quote the values that they refuse. */
+function scrubEvent(event: ErrorEvent): ErrorEvent {
+  const values = event.exception?.values?.map((exception) => ({
+    ...exception,
+    value: scrub(exception.value),
+  }));
+
+  // The contexts hold a copy of the whole log line.
+  return {
+    ...event,
+    message: scrub(event.message),
+    exception: { values },
+    contexts: undefined,
+    extra: undefined,
+  };
+}
+
+function scrub(text: string | undefined): string | undefined {
+  return text?.replace(ADDRESS, '[address]').replace(TOKEN, '[token]');
+}
