@@ -39,7 +39,7 @@ grant update (status, size_bytes, duration_ms) on exports to stepjam_user;
 -- An export may date from the song's private time, so those who only walked in see their own.
 create policy readers on exports for select using (
   song_standing(song_id, current_user_id()) in ('creator', 'invited')
-  or (user_id = current_user_id() and can_read_song(song_id))
+  or (user_id = current_user_id() and takes_part_in_song(song_id))
 );
 create policy participants on exports for insert
 with check (user_id = current_user_id() and takes_part_in_song(song_id));

@@ -1,9 +1,7 @@
-create type report_kind as enum ('song', 'render', 'sample', 'person');
 create type report_reason as enum ('offensive', 'harassment', 'copyright', 'spam', 'other');
 
 -- The reports that an operator has yet to answer.
 create table reports (
-  kind report_kind not null,
   -- The id of a song, a publication, a sample or a user.
   target_id uuid not null,
   reporter_id uuid references users on delete set null,

@@ -5,6 +5,8 @@ import { cursorSchema, searchSchema } from './paging.ts';
 import { personSchema, thumbnailSchema } from './songs.ts';
 import { lineOfText } from './text.ts';
 
+export const COMMUNITY_ERROR_CODES = ['block_limit'] as const;
+
 export const MAX_BLOCKS_PER_USER = 1000;
 export const MAX_REPORT_COMMENT_LENGTH = 500;
 export const REPORT_REASONS = ['offensive', 'harassment', 'copyright', 'spam', 'other'] as const;
@@ -68,5 +70,8 @@ export const reportRequestSchema = z.object({
 });
 export type ReportRequest = z.infer<typeof reportRequestSchema>;
 
-/** `GET /blocks`. `PUT /blocks/:id` blocks a person, and `DELETE /blocks/:id` lifts that. */
+/** `GET /blocks` */
 export const blockListSchema = z.object({ people: z.array(personSchema) });
+
+/** `PUT /blocks/:userId` blocks a person, and `DELETE` lifts that. */
+export const blockParamsSchema = z.object({ userId: idSchema });

@@ -11,4 +11,3 @@ export const UPLOAD_OFFSET_HEADER = 'upload-offset';
 
 /** The 202 that answers each chunk of `PUT …/content` but the last. */
 export const uploadProgressSchema = z.object({ offset: z.int() });
-export type UploadProgress = z.infer<typeof uploadProgressSchema>;
