@@ -1,1 +1,59 @@
-export const editor = {};
+export const editor = {
+  opening: 'Opening the song…',
+  deleted: 'This song was deleted',
+  denied: {
+    title: 'Access denied',
+    message: 'This song is private. Ask its creator for an invitation.',
+    back: 'Back to my songs',
+  },
+  unreachable: {
+    title: 'Can’t reach server',
+    message: 'This song isn’t on this phone yet. Once it has opened, it works offline too.',
+  },
+  offline: 'Offline. Your edits will sync later.',
+  readOnly: 'You were removed, so you can only listen.',
+  sinceLeft: { message: 'Changed since you left', review: 'Review' },
+  sync: { saved: 'Saved', saving: 'Saving…', pending: 'Pending sync · {{count}}' },
+  invite: 'Invite',
+  people: { title: 'Online now', goTo: 'Go to {{name}}' },
+  marks: { empty: 'empty', changed: 'changed since you left', isHere: '{{name}} is here' },
+  menu: {
+    open: 'Song menu',
+    share: 'Share link',
+    shareDetail: {
+      public: 'Anyone can open it and join in',
+      private: 'Opens only for people already in this song',
+    },
+    activity: 'Activity',
+    export: 'Export',
+    remix: 'Remix',
+    remixDetail: 'Carry on in a private copy',
+    settings: 'Song settings',
+  },
+  tabs: { patterns: 'Patterns', arranger: 'Arranger', mixer: 'Mixer' },
+  transport: {
+    undo: 'Undo',
+    redo: 'Redo',
+    mode: 'Play mode',
+    modes: { pattern: 'Pattern', song: 'Song' },
+    button: { stopped: 'Play', loading: 'Loading sounds', playing: 'Stop' },
+    nothingArranged: 'Add a pattern to the arranger first',
+  },
+  groove: {
+    title: 'Tempo and swing',
+    bpm: {
+      name: 'BPM',
+      value: '{{value}}',
+      hint: 'Hip-hop 90, house 124, trap 140',
+      less: 'Slower',
+      more: 'Faster',
+    },
+    swing: {
+      name: 'Swing',
+      value: '{{value}}%',
+      hint: 'Plays every second step late',
+      less: 'Less swing',
+      more: 'More swing',
+    },
+  },
+};

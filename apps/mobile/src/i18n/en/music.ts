@@ -1,1 +1,28 @@
-export const music = {};
+export const music = {
+  letters: { C: 'C', D: 'D', E: 'E', F: 'F', G: 'G', A: 'A', B: 'B' },
+  modes: {
+    ionian: 'Ionian (major)',
+    dorian: 'Dorian',
+    phrygian: 'Phrygian',
+    lydian: 'Lydian',
+    mixolydian: 'Mixolydian',
+    aeolian: 'Aeolian (minor)',
+    locrian: 'Locrian',
+  },
+  scales: {
+    ionian: '{{root}} ionian',
+    dorian: '{{root}} dorian',
+    phrygian: '{{root}} phrygian',
+    lydian: '{{root}} lydian',
+    mixolydian: '{{root}} mixolydian',
+    aeolian: '{{root}} aeolian',
+    locrian: '{{root}} locrian',
+  },
+  pattern: 'Pattern {{pattern}}',
+  measures_one: '{{count}} measure',
+  measures_other: '{{count}} measures',
+  steps_one: '{{count}} step',
+  steps_other: '{{count}} steps',
+  kinds: { drum: 'Drum', instrument: 'Instrument' },
+  noSound: 'No sound',
+};
