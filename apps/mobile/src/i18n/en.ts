@@ -10,6 +10,7 @@ import { invite } from './en/invite.ts';
 import { mixer } from './en/mixer.ts';
 import { music } from './en/music.ts';
 import { patterns } from './en/patterns.ts';
+import { player } from './en/player.ts';
 import { samples } from './en/samples.ts';
 import { signIn } from './en/signIn.ts';
 import { songs } from './en/songs.ts';
@@ -30,6 +31,7 @@ export const en = {
   mixer,
   music,
   patterns,
+  player,
   samples,
   signIn,
   songs,

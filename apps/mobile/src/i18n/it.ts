@@ -11,6 +11,7 @@ import { invite } from './it/invite.ts';
 import { mixer } from './it/mixer.ts';
 import { music } from './it/music.ts';
 import { patterns } from './it/patterns.ts';
+import { player } from './it/player.ts';
 import { samples } from './it/samples.ts';
 import { signIn } from './it/signIn.ts';
 import { songs } from './it/songs.ts';
@@ -31,6 +32,7 @@ export const it: typeof en = {
   mixer,
   music,
   patterns,
+  player,
   samples,
   signIn,
   songs,

@@ -13,11 +13,13 @@ export type TabRoutes = {
 export type Routes = {
   SignIn: undefined;
   EnterCode: { email: string };
+  RedeemLink: { token: string };
   ChooseName: undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   NewSong: undefined;
   AcceptInvitation: { token: string };
+  JoinWithCode: undefined;
   Account: undefined;
   Blocked: undefined;
 
@@ -28,6 +30,7 @@ export type Routes = {
   SongSettings: { songId: string };
   Invite: { songId: string };
   Activity: { songId: string; tab?: 'edits' | 'versions' };
+  Version: { songId: string; versionId: string };
   Export: { songId: string };
 
   /** Adds a sampler of that kind or, given `samplerId`, swaps that sampler's sound. */

@@ -1,15 +1,16 @@
 import type { Fetch } from '../api/http.ts';
+import type { AudioPorts } from '../audio/ports.ts';
 import type { SyncPorts } from '../sync/ports.ts';
 
 export interface SecureStore {
-  getItemAsync(key: string): Promise<string | null>;
+  getItem(key: string): string | null;
   setItemAsync(key: string, value: string): Promise<void>;
   deleteItemAsync(key: string): Promise<void>;
 }
 
 export interface Links {
   /** The link that launched the app, if one did. */
-  getInitialUrl(): Promise<string | null>;
+  getInitialUrl(): string | null;
   subscribe(listener: (url: string) => void): () => void;
 }
 
@@ -27,7 +28,7 @@ export interface Sharing {
 }
 
 /** Everything that the app needs from the device. An entry point hands it to `<App>`. */
-export interface Services extends SyncPorts {
+export interface Services extends SyncPorts, AudioPorts {
   /** With no trailing slash. Links to songs live under it too. */
   serverUrl: string;
   fetch: Fetch;

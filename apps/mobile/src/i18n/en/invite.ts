@@ -1,1 +1,28 @@
-export const invite = {};
+export const invite = {
+  title: 'Invite',
+  hint: 'An invitation lets one person in, within {{days}} days.',
+  send: 'Send invitation',
+  sent: 'Invitation sent.',
+  shareLink: 'Share a link instead',
+  shareTitle: 'Join “{{title}}” on Stepjam',
+  pending: 'Pending',
+  pendingOf: 'Pending · {{used}} of {{max}}',
+  nonePending: 'Invitations wait here until they are accepted.',
+  sharedLink: 'Shared link',
+  expires: 'Expires {{date}}',
+  revoke: 'Revoke',
+  revokeNamed: 'Revoke: {{name}}',
+  accept: {
+    title: 'Invitation',
+    joining: 'Joining the song…',
+    refused: 'Can’t join this song',
+    toSongs: 'Go to my songs',
+  },
+  code: {
+    title: 'Join with a code',
+    label: 'Invitation code',
+    hint: 'It is in the invitation e-mail, under the button.',
+    invalid: 'The code has {{length}} letters and digits.',
+    submit: 'Join song',
+  },
+};

@@ -1,1 +1,38 @@
-export const signIn = {};
+export const signIn = {
+  tagline: 'Make beats together, step by step.',
+  expired: 'You were signed out. Sign in again, and any unsent edits will sync.',
+  toOpenSong: 'Sign in to open the song.',
+  toJoinSong: 'You’re invited to a song. Sign in to join it.',
+  method: { label: 'How to sign in', password: 'With password', link: 'With e-mail link' },
+  password: 'Password',
+  passwordHint:
+    'New here? Choose one of {{min}} characters or more, and we’ll create your account.',
+  linkHint: 'No password needed, even if you are new here or forgot yours.',
+  submit: { password: 'Continue', link: 'Send me a link' },
+  code: {
+    title: 'Check your e-mail',
+    sentTo: 'We sent a link and a code to',
+    explanation: 'Open the link on this phone, or type the code here.',
+    label: 'Code',
+    invalid: 'The code has {{length}} digits.',
+    submit: 'Sign in',
+    sendAgain: 'Send it again',
+    sentAgain: 'We sent a new e-mail.',
+  },
+  link: {
+    title: 'Sign in',
+    signingIn: 'Signing you in…',
+    confirmed: 'Your address is confirmed.',
+    spent: 'This link no longer works',
+    spentMessage: 'It has expired or was already used. Go back and ask for a new one.',
+    otherAccount: 'Switch account?',
+    otherAccountMessage: 'This link is for {{theirs}}, and you are signed in as {{mine}}.',
+    switch: 'Switch account',
+  },
+  welcome: {
+    title: 'Welcome',
+    newAccount: 'Your new account',
+    wrongAddress: 'Wrong address?',
+    submit: 'Start making music',
+  },
+};

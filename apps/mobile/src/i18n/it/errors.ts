@@ -16,4 +16,29 @@ export const errors: typeof en = {
   wrong_password: 'Password errata. Se l’hai dimenticata, accedi con un link via e-mail.',
   link_expired: 'Il link è scaduto o è già stato usato. Chiedine uno nuovo.',
   wrong_code: 'Il codice è errato o scaduto. Controlla l’ultima e-mail.',
+
+  song_deleted: 'Questo brano è stato eliminato',
+  song_limit: 'Hai raggiunto il numero massimo di brani. Eliminane uno per fare spazio.',
+  socket_limit: 'Hai troppi brani aperti sui tuoi dispositivi. Chiudine uno.',
+  version_limit: 'Questo brano ha raggiunto il numero massimo di versioni con nome.',
+
+  cannot_invite_self: 'Questo è il tuo indirizzo.',
+  already_participant: 'Questa persona partecipa già al brano.',
+  already_invited: 'Questo indirizzo ha già un invito. Revocalo per inviarne uno nuovo.',
+  too_many_invitations: 'Un brano può avere 20 inviti in attesa. Prima revocane uno.',
+  invitation_not_found: 'Non troviamo questo invito. Controlla il link o il codice.',
+  invitation_used: 'Questo invito è già stato usato. Chiedine uno nuovo.',
+  invitation_revoked: 'Questo invito è stato revocato.',
+  invitation_expired: 'Questo invito è scaduto. Chiedine uno nuovo.',
+
+  sample_limit: '30 su 30 usati. Elimina un campione per fare spazio.',
+  invalid_wav: 'Questo file WAV non è utilizzabile.',
+  wrong_offset: 'Il caricamento ha perso il segno. Riprova.',
+  too_many_uploads: 'Troppi caricamenti non completati. Riprova domani.',
+
+  empty_arrangement: 'Prima aggiungi un pattern all’arrangiamento',
+  invalid_ogg: 'Il file esportato è danneggiato. Esportalo di nuovo.',
+  export_quota: 'Le tue esportazioni hanno esaurito lo spazio. Eliminane una.',
+  export_unfinished: 'Il caricamento di questa esportazione non è finito.',
+  export_finished: 'Questa esportazione è già finita.',
 };

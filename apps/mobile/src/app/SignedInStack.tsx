@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { AccountScreen } from '../features/account/AccountScreen.tsx';
+import { SongEditorScreen } from '../features/editor/SongEditorScreen.tsx';
+import { AcceptInvitationScreen } from '../features/invite/AcceptInvitationScreen.tsx';
+import { InviteScreen } from '../features/invite/InviteScreen.tsx';
+import { JoinWithCodeScreen } from '../features/invite/JoinWithCodeScreen.tsx';
+import { NewSongScreen } from '../features/new-song/NewSongScreen.tsx';
+import { SongSettingsScreen } from '../features/song-settings/SongSettingsScreen.tsx';
+import { PlayerEffects } from '../studio/PlayerEffects.tsx';
+import { SyncToasts } from '../studio/SyncToasts.tsx';
+import { AppNavigator } from './AppNavigator.tsx';
+import { Stack } from './stack.ts';
+import { Tabs } from './Tabs.tsx';
+
+export function SignedInStack(): ReactNode {
+  const effects = (
+    <>
+      <SyncToasts />
+      <PlayerEffects />
+    </>
+  );
+
+  return (
+    <AppNavigator canOpenSongs effects={effects}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      {/* A painted stroke must never become the swipe back. */}
+      <Stack.Screen
+        name="SongEditor"
+        component={SongEditorScreen}
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen name="SongSettings" component={SongSettingsScreen} />
+      <Stack.Screen name="Invite" component={InviteScreen} />
+      <Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
+      <Stack.Screen name="JoinWithCode" component={JoinWithCodeScreen} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+
+      <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+        <Stack.Screen name="NewSong" component={NewSongScreen} />
+      </Stack.Group>
+    </AppNavigator>
+  );
+}

@@ -1,0 +1,47 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import Music from 'lucide-react-native/icons/music';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SongsScreen } from '../features/songs/SongsScreen.tsx';
+import type { TabRoutes } from '../navigation/routes.ts';
+import { colors, size, typography } from '../ui/theme.ts';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const BAR: BottomTabNavigationOptions = {
+  headerShown: false,
+  tabBarActiveTintColor: colors.text,
+  tabBarInactiveTintColor: colors.quiet,
+  tabBarIconStyle: { height: size.icon },
+  tabBarLabelStyle: typography.caption,
+  tabBarStyle: { borderTopWidth: 0 },
+};
+
+export function Tabs(): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Tab.Navigator screenOptions={BAR}>
+      <Tab.Screen
+        name="Songs"
+        component={SongsScreen}
+        options={tab(t('tabs.songs'), Music, 'tab-songs')}
+      />
+    </Tab.Navigator>
+  );
+}
+
+function tab(title: string, Icon: LucideIcon, testID: string): BottomTabNavigationOptions {
+  return {
+    title,
+    // The default one is always in English.
+    tabBarAccessibilityLabel: title,
+    tabBarButtonTestID: testID,
+    tabBarIcon: ({ color }) => <Icon color={color} size={size.icon} />,
+  };
+}

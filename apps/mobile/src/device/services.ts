@@ -1,0 +1,38 @@
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import * as SecureStore from 'expo-secure-store';
+import { Storage } from 'expo-sqlite/kv-store';
+import { fetch } from 'expo/fetch';
+
+import type { Services } from '../services/services.ts';
+import { appSignals } from './appSignals.ts';
+import { audioEngine } from './audioEngine.ts';
+import { audioFiles } from './audioFiles.ts';
+import { audioFocus } from './audioFocus.ts';
+import { haptics } from './haptics.ts';
+import { keepAwake } from './keepAwake.ts';
+import { links } from './links.ts';
+import { reportError } from './monitoring.ts';
+import { openSocket } from './openSocket.ts';
+import { sharing } from './sharing.ts';
+
+export function createServices(serverUrl: string): Services {
+  return {
+    serverUrl,
+    fetch,
+    openSocket,
+    appSignals,
+    keyValueStore: Storage,
+    secureStore: SecureStore,
+    createId: randomUUID,
+    languageTags: getLocales().map(({ languageTag }) => languageTag),
+    links,
+    haptics,
+    sharing,
+    keepAwake,
+    reportError,
+    audioEngine,
+    audioFocus,
+    audioFiles,
+  };
+}

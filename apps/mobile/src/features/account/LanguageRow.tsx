@@ -1,0 +1,39 @@
+import { type Language, LANGUAGES } from '@stepjam/core/api/auth';
+import Languages from 'lucide-react-native/icons/languages';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAccount } from '../../account/useAccount.ts';
+import { useUpdateAccount } from '../../account/useUpdateAccount.ts';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { usePrompts } from '../../ui/prompts/PromptHost.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { useFailureToast } from '../../ui/useFailureToast.ts';
+
+/** Each in its own words, for someone who cannot read the present one. */
+const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', it: 'Italiano' };
+
+/** The language belongs to the account, because mail is written in it too. */
+export function LanguageRow(): ReactNode {
+  const { t } = useTranslation('account');
+  const { user } = useAccount();
+  const { openMenu } = usePrompts();
+  const updateAccount = useUpdateAccount();
+  const showFailure = useFailureToast();
+
+  const items = LANGUAGES.map((language) => ({
+    label: LANGUAGE_NAMES[language],
+    checked: language === user.language,
+    onPress: () => void updateAccount({ language }).orTee(showFailure),
+  }));
+
+  return (
+    <ListRow
+      chevron
+      icon={Languages}
+      title={t('language')}
+      trailing={<Text color="quiet">{LANGUAGE_NAMES[user.language]}</Text>}
+      onPress={() => openMenu({ title: t('language'), items })}
+    />
+  );
+}

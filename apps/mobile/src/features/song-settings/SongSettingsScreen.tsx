@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { useAccount } from '../../account/useAccount.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { useOpenSong } from '../../studio/useOpenSong.ts';
+import { useSongState } from '../../studio/useSong.ts';
+import { Header } from '../../ui/Header.tsx';
+import { LoadingState } from '../../ui/LoadingState.tsx';
+import { Screen } from '../../ui/Screen.tsx';
+import { space } from '../../ui/theme.ts';
+import { DeleteOrLeaveButton } from './DeleteOrLeaveButton.tsx';
+import { GrooveFields } from './GrooveFields.tsx';
+import { Participants } from './Participants.tsx';
+import { TitleForm } from './TitleForm.tsx';
+import { VisibilitySetting } from './VisibilitySetting.tsx';
+
+export function SongSettingsScreen({ route }: ScreenProps<'SongSettings'>): ReactNode {
+  const { t } = useTranslation('songSettings');
+  const { user } = useAccount();
+  const openSong = useOpenSong(route.params.songId);
+  const details = useSongState(openSong, (state) => state.details);
+  const isCreator = details?.ownerId === user.id;
+
+  return (
+    <Screen>
+      <Header title={t('title')} />
+      {details ? (
+        <ScrollView keyboardShouldPersistTaps="handled" testID="song-settings">
+          <View style={styles.fields}>
+            <TitleForm openSong={openSong} />
+            <VisibilitySetting
+              openSong={openSong}
+              visibility={details.visibility}
+              isCreator={isCreator}
+            />
+            <GrooveFields openSong={openSong} />
+          </View>
+          <Participants songId={openSong.id} isCreator={isCreator} />
+          <DeleteOrLeaveButton songId={openSong.id} isCreator={isCreator} />
+        </ScrollView>
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: 20, padding: space.lg },
+});

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BeatThumbnail, type ThumbnailTrack } from './BeatThumbnail.tsx';
+import { colors, radius } from './theme.ts';
+
+/** A song's cover in a list. */
+export function BeatTile({ tracks }: { tracks: readonly ThumbnailTrack[] }): ReactNode {
+  return (
+    <View style={styles.tile}>
+      <BeatThumbnail tracks={tracks} width={74} height={54} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { padding: 5, borderRadius: radius.md, backgroundColor: colors.raised },
+});

@@ -1,0 +1,37 @@
+import { defineConfig } from '@playwright/test';
+
+const PREVIEW_PORT = 8082;
+const START_TIMEOUT_MS = 10 * 60_000;
+
+export default defineConfig({
+  testDir: 'test',
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  use: {
+    baseURL: `http://localhost:${PREVIEW_PORT}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-GB',
+    actionTimeout: 60_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium' },
+  },
+  webServer: [
+    {
+      name: 'server',
+      command: 'node --import tsx ../server/test/serve.ts',
+      // Playwright puts each named group in the environment, in upper case.
+      wait: { stdout: /"url":"(?<server_url>[^"]+)","inboxUrl":"(?<inbox_url>[^"]+)"/ },
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 60_000 },
+      timeout: START_TIMEOUT_MS,
+    },
+    {
+      name: 'preview',
+      command: `npm run build && npx expo serve --port ${PREVIEW_PORT}`,
+      port: PREVIEW_PORT,
+      reuseExistingServer: true,
+      timeout: START_TIMEOUT_MS,
+    },
+  ],
+});
