@@ -25,7 +25,7 @@ const SLOW_UPLOAD_BYTES_PER_SECOND = 16_000;
 
 /** The server has checked every note, and checking them again would freeze a phone for seconds. */
 export const uncheckedNotes = { notes: z.custom<Note[]>(Array.isArray) };
-const wholeSongSchema = songReplySchema.extend(uncheckedNotes);
+export const wholeSongSchema = songReplySchema.extend(uncheckedNotes);
 
 export function listSongs(http: Http): ResultAsync<SongSummary[], ApiFailure> {
   return http

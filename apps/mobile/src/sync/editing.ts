@@ -1,11 +1,18 @@
-import { applyEdit, invert, type AppliedEdit, type Change } from '@stepjam/core/song';
+import {
+  applyChanges,
+  applyEdit,
+  invert,
+  type AppliedEdit,
+  type Change,
+  type Song,
+} from '@stepjam/core/song';
 import { err, ok, type Result } from 'neverthrow';
 
 import type { LocalSong } from './localSong.ts';
 import type { EditFailure, OpenSong } from './types.ts';
 import type { Direction } from './undoHistory.ts';
 
-type Editing = Pick<OpenSong, 'edit' | 'draft' | 'undo' | 'redo'>;
+type Editing = Pick<OpenSong, 'edit' | 'draft' | 'hearInstead' | 'undo' | 'redo'>;
 
 /** Turns gestures into edits of the outbox. Each is on the phone's disk before it is shown. */
 export function createEditing(local: LocalSong, onRefused: (reason: EditFailure) => void): Editing {
@@ -49,7 +56,7 @@ export function createEditing(local: LocalSong, onRefused: (reason: EditFailure)
   }
 
   function finish(result: Result<void, EditFailure>): Result<void, EditFailure> {
-    local.setDraft(null);
+    local.setOverlay(null);
     local.publish();
     return result.orTee(onRefused);
   }
@@ -58,9 +65,21 @@ export function createEditing(local: LocalSong, onRefused: (reason: EditFailure)
     edit: (changes) => finish(edit(changes)),
     undo: () => void finish(step('undo')),
     redo: () => void finish(step('redo')),
+
     draft(changes) {
-      local.setDraft(changes);
+      local.setOverlay(changes && ((savedSong) => withDraft(savedSong, changes)));
+      local.publish();
+    },
+
+    hearInstead(song) {
+      local.setOverlay(song && (() => song));
       local.publish();
     },
   };
+}
+
+function withDraft(song: Song, changes: readonly Change[]): Song {
+  return applyChanges(song, changes)
+    .map((result) => result.song)
+    .unwrapOr(song);
 }

@@ -1,4 +1,4 @@
-import { applyChanges, type Change } from '@stepjam/core/song';
+import type { Song } from '@stepjam/core/song';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Outbox } from './outbox.ts';
@@ -11,6 +11,9 @@ type DerivedState = Pick<
   'song' | 'savedSong' | 'version' | 'pendingCount' | 'canUndo' | 'canRedo'
 >;
 
+/** Gives what is seen and heard in place of the saved song. It is never sent. */
+type Overlay = (savedSong: Song) => Song;
+
 /** All that this phone holds of one song, and the store through which screens see it. */
 export interface LocalSong {
   readonly id: string;
@@ -18,7 +21,7 @@ export interface LocalSong {
   readonly replica: Replica;
   readonly history: UndoHistory;
   readonly store: StoreApi<SongState>;
-  setDraft(changes: readonly Change[] | null): void;
+  setOverlay(overlay: Overlay | null): void;
   /** Brings the store in line with the parts above, in one update. */
   publish(alongside?: Partial<SongState>): void;
 }
@@ -26,14 +29,13 @@ export interface LocalSong {
 export function createLocalSong(id: string, outbox: Outbox): LocalSong {
   const replica = createReplica(id, outbox);
   const history = createUndoHistory();
-  let draft: readonly Change[] | null = null;
+  let overlay: Overlay | null = null;
 
   function derive(): DerivedState {
     const savedSong = replica.shown();
-    const drafted = draft && applyChanges(savedSong, draft);
 
     return {
-      song: drafted?.isOk() ? drafted.value.song : savedSong,
+      song: overlay?.(savedSong) ?? savedSong,
       savedSong,
       version: replica.confirmed().version,
       pendingCount: outbox.edits.size,
@@ -59,8 +61,8 @@ export function createLocalSong(id: string, outbox: Outbox): LocalSong {
     history,
     store,
     publish: (alongside) => store.setState({ ...derive(), ...alongside }),
-    setDraft(changes) {
-      draft = changes;
+    setOverlay(next) {
+      overlay = next;
     },
   };
 }

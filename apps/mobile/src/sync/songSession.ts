@@ -86,7 +86,7 @@ export function createSongSession(
     if (holderCount > 0) return;
 
     const isReady = store.getState().status === 'ready';
-    local.setDraft(null);
+    local.setOverlay(null);
     local.publish({ absence: null, status: isReady ? 'ready' : 'loading' });
   }
 

@@ -60,6 +60,8 @@ export interface OpenSong {
   edit: (changes: readonly Change[]) => Result<void, EditFailure>;
   /** Shows and sounds changes on this phone alone, in place of the last draft. */
   draft: (changes: readonly Change[] | null) => void;
+  /** Sounds another state of the song on this phone alone, without a break in playback. */
+  hearInstead: (song: Song | null) => void;
   undo: () => void;
   redo: () => void;
   /** Tells the others where I am working. */

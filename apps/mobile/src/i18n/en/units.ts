@@ -1,0 +1,8 @@
+export const units = {
+  decimalMark: '.',
+  on: 'On',
+  off: 'Off',
+  centre: 'Centre',
+  left: 'L {{amount}}',
+  right: 'R {{amount}}',
+};
