@@ -72,7 +72,7 @@ begin
   return new;
 end $$;
 
-create trigger creator_only before update of visibility, deleted_at on songs
+create trigger creator_only after update of visibility, deleted_at on songs
 for each row execute function require_song_creator();
 
 alter table participants enable row level security;

@@ -24,8 +24,7 @@ create type musical_mode as enum (
   'ionian', 'dorian', 'phrygian', 'lydian', 'mixolydian', 'aeolian', 'locrian'
 );
 
--- Phones make the ids of samplers and slots, and a remix keeps them, so each is unique only within
--- its song.
+-- Phones make the ids of samplers and slots, so each is trusted to be unique only within its song.
 create table samplers (
   song_id uuid not null references songs on delete cascade,
   id uuid not null,
@@ -59,6 +58,8 @@ create table samplers (
   -- Checked after each statement rather than each row, so that two samplers can swap slots.
   unique (song_id, kind, slot) deferrable
 );
+
+create index on samplers (id);
 
 create table notes (
   song_id uuid not null,

@@ -15,7 +15,7 @@ export const CLOSE_CODES = {
   /** Someone removed from a public song may connect again, to watch. */
   accessLost: 4403,
   songDeleted: 4404,
-  tooManyMessages: 4429,
+  overLimit: 4429,
 } as const;
 
 /** The pattern and track that a person has open. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, samplerSchema, settingsSchema } from '../song/index.ts';
 
-export const SONG_ERROR_CODES = ['song_deleted', 'song_limit'] as const;
+export const SONG_ERROR_CODES = ['song_deleted', 'song_limit', 'edit_refused'] as const;
 
 export const MAX_SONGS_PER_USER = 1000;
 export const VISIBILITIES = ['private', 'public'] as const;

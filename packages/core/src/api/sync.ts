@@ -31,7 +31,7 @@ const editSchema = z.object({
 export type Edit = z.infer<typeof editSchema>;
 
 /** A `SkipCode` means that the rest of the edit landed, a `RefusalCode` that none of it did. */
-export const refusalSchema = z.object({
+const refusalSchema = z.object({
   seq: seqSchema,
   code: z.enum([...REFUSAL_CODES, ...SKIP_CODES]),
 });
@@ -57,13 +57,16 @@ export const editsReplySchema = z.object({
 });
 export type EditsReply = z.infer<typeof editsReplySchema>;
 
-/** The reply of every route that makes a single edit, such as `PUT /songs/:id/fields`. */
+/**
+ * The reply of every route that makes a single edit, such as `PUT /songs/:id/fields`. An edit that
+ * breaks a rule gets the error `edit_refused` instead, with a `RefusalCode` as `details.reason`.
+ */
 export const writeReplySchema = z.object({
   version: versionSchema,
   /** False if the song was already as wanted. */
   changed: z.boolean(),
   /** Why some of the changes were left out, if any were. */
-  skipped: z.array(refusalSchema.shape.code),
+  skipped: z.array(z.enum(SKIP_CODES)),
 });
 export type WriteReply = z.infer<typeof writeReplySchema>;
 

@@ -1,0 +1,126 @@
+import {
+  MAX_NAMED_VERSIONS,
+  saveVersionRequestSchema,
+  savedVersionSchema,
+  versionParamsSchema,
+  versionReplySchema,
+  versionsQuerySchema,
+  versionsReplySchema,
+} from '@stepjam/core/api/history';
+import { songParamsSchema } from '@stepjam/core/api/songs';
+
+import type { Database, Tx } from '../db/database.ts';
+import { ApiError } from '../http/ApiError.ts';
+import { callerOf } from '../http/authentication.ts';
+import type { App } from '../http/createHttpApp.ts';
+import type { RateLimits } from '../http/rateLimits.ts';
+import { lockSong, requireAccess } from '../songs/access.ts';
+import type { SongCache } from '../songs/songCache.ts';
+import { describeVersion, insertVersion, listVersions, readVersion } from './versions.ts';
+
+const NAMING_RATE = { points: 30, perSeconds: 60 };
+
+interface VersionDependencies {
+  database: Database;
+  rateLimits: RateLimits;
+  songCache: SongCache;
+}
+
+export function registerVersionRoutes(app: App, dependencies: VersionDependencies): void {
+  const { database, rateLimits, songCache } = dependencies;
+  const namingLimit = rateLimits.inProcess(NAMING_RATE);
+
+  app.get(
+    '/songs/:id/versions',
+    {
+      schema: {
+        summary: "List a song's saved versions",
+        params: songParamsSchema,
+        querystring: versionsQuerySchema,
+        response: { 200: versionsReplySchema },
+      },
+    },
+    (request) =>
+      database.asUser(callerOf(request).userId, async (tx) => {
+        await requireAccess(tx, request.params.id, 'read');
+        return listVersions(tx, request.params.id, request.query.before);
+      }),
+  );
+
+  app.post(
+    '/songs/:id/versions',
+    {
+      schema: {
+        summary: 'Save the song as it is, under a name',
+        params: songParamsSchema,
+        body: saveVersionRequestSchema,
+        response: { 200: savedVersionSchema },
+      },
+    },
+    async (request) => {
+      const { userId } = callerOf(request);
+      const songId = request.params.id;
+      await namingLimit.consume(userId);
+
+      return database.asUser(userId, async (tx) => {
+        await lockSong(tx, songId, 'edit');
+        await requireRoomForNamedVersion(tx, songId, userId);
+
+        const state = await songCache.read(tx, songId);
+        const id = await insertVersion(tx, state, { userId, reason: 'named', ...request.body });
+        return describeVersion(tx, songId, id);
+      });
+    },
+  );
+
+  app.get(
+    '/songs/:id/versions/:versionId',
+    {
+      schema: {
+        summary: 'Read a saved version',
+        params: versionParamsSchema,
+        response: { 200: versionReplySchema },
+      },
+    },
+    (request) =>
+      database.asUser(callerOf(request).userId, async (tx) => {
+        await requireAccess(tx, request.params.id, 'read');
+        return readVersion(tx, request.params.id, request.params.versionId);
+      }),
+  );
+
+  app.delete(
+    '/songs/:id/versions/:versionId',
+    { schema: { summary: 'Delete a version that I named', params: versionParamsSchema } },
+    async (request, reply) => {
+      const { userId } = callerOf(request);
+      const { id: songId, versionId } = request.params;
+
+      await database.asUser(userId, async (tx) => {
+        await requireAccess(tx, songId, 'edit');
+
+        const { reason, user } = await describeVersion(tx, songId, versionId);
+        if (reason !== 'named' || user?.id !== userId) {
+          throw new ApiError(403, 'forbidden', 'You can delete only the versions that you named.');
+        }
+        await tx.deleteFrom('songVersions').where('id', '=', versionId).execute();
+      });
+      return reply.status(204).send();
+    },
+  );
+}
+
+async function requireRoomForNamedVersion(tx: Tx, songId: string, userId: string): Promise<void> {
+  const named = await tx
+    .selectFrom('songVersions')
+    .select('id')
+    .where('songId', '=', songId)
+    .where('userId', '=', userId)
+    .where('reason', '=', 'named')
+    .execute();
+
+  if (named.length >= MAX_NAMED_VERSIONS) {
+    const message = `You can name up to ${MAX_NAMED_VERSIONS} versions of a song. Delete one first.`;
+    throw new ApiError(409, 'version_limit', message, { limit: MAX_NAMED_VERSIONS });
+  }
+}

@@ -1,0 +1,3 @@
+export function countChanges(edits: readonly { changes: readonly unknown[] }[]): number {
+  return edits.reduce((count, { changes }) => count + changes.length, 0);
+}
