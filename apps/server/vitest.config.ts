@@ -1,7 +1,10 @@
-import { defineConfig } from 'vitest/config';
+import { configDefaults, defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // These need an S3 server, and have a configuration of their own.
+    exclude: [...configDefaults.exclude, '**/*.s3.test.ts'],
+    onConsoleLog: (line) => !line.startsWith('MailDev API running'),
     testTimeout: 60_000,
     // The first run on a machine also builds the sound library.
     hookTimeout: 300_000,

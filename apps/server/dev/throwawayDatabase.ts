@@ -16,23 +16,30 @@ export interface ThrowawayDatabase {
 }
 
 /** A new, migrated database, cloned from a template that lasts until a migration changes. */
-export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
-  const name = `stepjam_test_${randomBytes(6).toString('hex')}`;
-
-  await withCluster(async (cluster) => {
+export function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
+  return withCluster(async (cluster) => {
     // Runs that go at once share the template. The lock ends with the connection.
     await cluster.query(`select pg_advisory_lock(hashtext('stepjam template'))`);
 
     const template = TEMPLATE_PREFIX + fingerprint(cluster);
     if (!(await databaseExists(cluster, template))) await replaceTemplate(cluster, template);
 
-    await cluster.query(`create database ${name} template ${template}`);
+    return clone(cluster, template);
   });
+}
+
+export function createEmptyDatabase(): Promise<ThrowawayDatabase> {
+  return withCluster((cluster) => clone(cluster, 'template0'));
+}
+
+async function clone(cluster: Client, template: string): Promise<ThrowawayDatabase> {
+  const name = `stepjam_test_${randomBytes(6).toString('hex')}`;
+  await cluster.query(`create database ${name} template ${template}`);
 
   return {
     url: urlOfDatabase(name),
     async drop() {
-      await withCluster((cluster) => cluster.query(`drop database ${name} with (force)`));
+      await withCluster((later) => later.query(`drop database ${name} with (force)`));
     },
   };
 }

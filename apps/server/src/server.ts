@@ -7,6 +7,8 @@ import type { Logger } from './monitoring/logger.ts';
 import { collectMetrics, createMetricsApp } from './monitoring/metrics.ts';
 import type { Settings } from './settings.ts';
 
+const SWEEP_EVERY_MS = 50;
+
 export interface Server {
   app: App;
   dependencies: Dependencies;
@@ -36,7 +38,11 @@ export async function createServer(settings: Settings, logger: Logger): Promise<
     },
 
     async close() {
+      // Node closes only the connections that are idle now, and would keep the others alive.
+      const sweep = setInterval(() => app.server.closeIdleConnections(), SWEEP_EVERY_MS);
       await Promise.all([app.close(), metricsApp.close(), worker.stop()]);
+      clearInterval(sweep);
+
       await closeDependencies(dependencies);
     },
   };

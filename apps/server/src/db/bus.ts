@@ -30,6 +30,14 @@ export async function connectBus(databaseUrl: string, logger: Logger): Promise<B
   const self = randomUUID();
   const channels = new EventEmitter<Record<string, [message: unknown]>>();
   const reconnectListeners: (() => void)[] = [];
+  let sentCount = 0;
+
+  function send(channel: string, message: unknown): Promise<void> {
+    // PostgreSQL drops a payload that repeats another of the same batch, so each has a number.
+    return notifications.send(
+      JSON.stringify({ sender: self, number: sentCount++, channel, message }),
+    );
+  }
 
   function deliver(payload: string): void {
     try {
@@ -48,7 +56,7 @@ export async function connectBus(databaseUrl: string, logger: Logger): Promise<B
 
   return {
     channel: (channel, schema) => ({
-      publish: (message) => notifications.send(JSON.stringify({ sender: self, channel, message })),
+      publish: (message) => send(channel, message),
       subscribe(listener) {
         channels.on(channel, (message) => listener(schema.parse(message)));
       },

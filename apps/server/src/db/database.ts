@@ -13,6 +13,9 @@ import type { DB } from './schema.ts';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
+/** So that a frozen process cannot hold a song's lock for good. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+
 export type Tx = Transaction<DB>;
 
 export interface Database {
@@ -34,6 +37,7 @@ export function createDatabase(url: string, poolSize: number, logger: Logger): D
     max: poolSize,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
 
   // An unheard error event would end the process. The pool replaces the connection by itself,

@@ -1,3 +1,4 @@
+import type { Thumbnail } from '@stepjam/core/api/songs';
 import type { Kysely } from 'kysely';
 
 import { hashToken } from '../auth/tokens.ts';
@@ -7,7 +8,7 @@ import { IS_PENDING } from './invitations.ts';
 /** What an invitation's mail and page say about it. */
 export interface InvitationPreview {
   title: string;
-  thumbnail: number[];
+  thumbnail: Thumbnail;
   inviterName: string;
   /** That of the invited address's account or, failing that, the inviter's. */
   language: string;
@@ -32,5 +33,6 @@ export function previewInvitation(
     .where('tokenHash', '=', hashToken(token))
     .where(IS_PENDING)
     .where('songs.deletedAt', 'is', null)
+    .$narrowType<{ thumbnail: Thumbnail }>()
     .executeTakeFirst();
 }

@@ -1,39 +1,51 @@
+import type { Thumbnail } from '@stepjam/core/api/songs';
 import type { VNode } from 'preact';
 
 const STEPS = 16;
 const STEPS_PER_BEAT = 4;
-const TRACK_COLORS = ['#ff6b6b', '#ff9f43', '#ffd93d', '#6bcb77'];
+const MIN_ROWS = 4;
 const CELL = { width: 16, height: 24, gap: 4 };
 
-/** A song's thumbnail: one number a track, whose bit `n` is set if step `n` has a note. */
-export function Beat({ thumbnail }: { thumbnail: number[] }): VNode {
+/** A song's thumbnail, drawn as the step grid. */
+export function Beat({ thumbnail }: { thumbnail: Thumbnail }): VNode {
+  const rowCount = Math.max(MIN_ROWS, thumbnail.length);
   const width = STEPS * (CELL.width + CELL.gap) - CELL.gap;
-  const height = TRACK_COLORS.length * (CELL.height + CELL.gap) - CELL.gap;
-
-  const cells = TRACK_COLORS.flatMap((color, track) =>
-    Array.from({ length: STEPS }, (_, step) => {
-      const hasNote = ((thumbnail[track] ?? 0) >> step) & 1;
-      const emptyColor = step % STEPS_PER_BEAT === 0 ? 'var(--line)' : 'var(--raised)';
-
-      return (
-        <rect
-          key={`${track}:${step}`}
-          x={step * (CELL.width + CELL.gap)}
-          y={track * (CELL.height + CELL.gap)}
-          width={CELL.width}
-          height={CELL.height}
-          rx="4"
-          fill={hasNote ? color : emptyColor}
-        />
-      );
-    }),
-  );
+  const height = rowCount * (CELL.height + CELL.gap) - CELL.gap;
 
   return (
     <div class="panel">
       <svg viewBox={`0 0 ${width} ${height}`} aria-hidden="true">
-        {cells}
+        {Array.from({ length: rowCount }, (_, row) => (
+          <Row key={row} y={row * (CELL.height + CELL.gap)} steps={thumbnail[row]?.steps ?? 0} />
+        ))}
       </svg>
     </div>
   );
+}
+
+function Row({ y, steps }: { y: number; steps: number }): VNode {
+  const { width, height, gap } = CELL;
+
+  return (
+    <g>
+      {Array.from({ length: STEPS }, (_, step) => (
+        <rect
+          key={step}
+          x={step * (width + gap)}
+          y={y}
+          width={width}
+          height={height}
+          rx="4"
+          fill={fillOf(steps, step)}
+        />
+      ))}
+    </g>
+  );
+}
+
+function fillOf(steps: number, step: number): string {
+  const hasNote = (steps >> step) & 1;
+  if (hasNote) return 'var(--accent)';
+
+  return step % STEPS_PER_BEAT === 0 ? 'var(--line)' : 'var(--raised)';
 }

@@ -1,5 +1,6 @@
 import type { Language } from '@stepjam/core/api/auth';
 import { APP_LINK_PREFIX } from '@stepjam/core/api/links';
+import type { Thumbnail } from '@stepjam/core/api/songs';
 import type { VNode } from 'preact';
 
 import { groupCode } from '../mail/letter.ts';
@@ -13,7 +14,7 @@ export interface Landing {
   path: string;
   title: string;
   body: string;
-  thumbnail?: number[];
+  thumbnail?: Thumbnail;
   codeHint?: string;
   code?: string;
 }

@@ -1,5 +1,6 @@
 import type { Language } from '@stepjam/core/api/auth';
 import { invitationLinkPath, signInLinkPath, songLinkPath } from '@stepjam/core/api/links';
+import type { Thumbnail } from '@stepjam/core/api/songs';
 import { idSchema } from '@stepjam/core/song';
 
 import type { Database } from '../db/database.ts';
@@ -41,6 +42,7 @@ export async function songLanding(
     .where('id', '=', id)
     .where('visibility', '=', 'public')
     .where('deletedAt', 'is', null)
+    .$narrowType<{ thumbnail: Thumbnail }>()
     .executeTakeFirst();
 
   return song ? { path, ...song, body: publicSongBody } : { path, ...otherSong };

@@ -1,9 +1,5 @@
 import { init, linkedErrorsIntegration, pinoIntegration, type ErrorEvent } from '@sentry/node';
-
-const ADDRESS = /[^\s<>()"]+@[\w-]+\.[\w.-]+/g;
-
-/** Bearer and link tokens, their hashes, and invitation codes. */
-const TOKEN = /[\w-]{43,}|\b[0-9A-Z]{16}\b/g;
+import { scrub } from '@stepjam/core/api/scrub';
 
 /**
  * Reports whatever is logged as an error: crashes, failed requests and failed jobs. Sentry's default
@@ -36,8 +32,4 @@ function scrubEvent(event: ErrorEvent): ErrorEvent {
     contexts: undefined,
     extra: undefined,
   };
-}
-
-function scrub(text: string | undefined): string | undefined {
-  return text?.replace(ADDRESS, '[address]').replace(TOKEN, '[token]');
 }

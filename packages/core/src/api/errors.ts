@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { AUTH_ERROR_CODES } from './auth.ts';
+import { COMMUNITY_ERROR_CODES } from './community.ts';
 import { EXPORT_ERROR_CODES } from './exports.ts';
 import { HISTORY_ERROR_CODES } from './history.ts';
 import { INVITATION_ERROR_CODES } from './invitations.ts';
@@ -30,6 +31,7 @@ export const ERROR_CODES = [
   ...SAMPLE_ERROR_CODES,
   ...UPLOAD_ERROR_CODES,
   ...EXPORT_ERROR_CODES,
+  ...COMMUNITY_ERROR_CODES,
 ] as const;
 export type ErrorCode = (typeof ERROR_CODES)[number];
 
