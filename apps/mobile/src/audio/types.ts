@@ -65,6 +65,8 @@ export interface Player {
   /** Takes the playing song to another pattern or slot without a pause. */
   moveTo: (range: PlayRange) => void;
   stop: () => void;
+  /** Stops, and gives the speaker back to the phone. Nothing resumes unasked. */
+  interrupt: () => void;
   /** Sounds notes now, all together. Does nothing unless the player is stopped. */
   audition: (song: Song, notes: readonly Note[]) => void;
   listenAlone: (samplerId: string | null) => void;

@@ -34,9 +34,12 @@ function dueNotes(song: Song, cursor: Cursor, findRecording: FindRecording): Due
   // Rounding the pattern's start apart from the steps makes each repeat the same to the frame.
   const patternFrame = Math.round(cursor.frame - cursor.step * stepFrames(song.settings.bpm));
   const frameAt = (step: number): number => patternFrame + frameOfStep(step, song.settings);
-  const patternSteps = slotSteps(song, cursor);
-  const slot = cursor.slot && song.slots.get(cursor.slot.id);
 
+  // The pattern may have been shortened since the cursor got here.
+  const patternSteps = slotSteps(song, cursor);
+  if (cursor.step >= patternSteps) return [];
+
+  const slot = cursor.slot && song.slots.get(cursor.slot.id);
   return orderedSamplers(song).flatMap((sampler) => {
     const { sampleId } = sampler;
     const recording = sampleId && findRecording(sampleId);

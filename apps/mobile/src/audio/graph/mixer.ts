@@ -1,0 +1,100 @@
+import { isAudible } from '@stepjam/core/music';
+import type { Sampler, Song } from '@stepjam/core/song';
+
+import type { AudioNode, Context } from '../webAudio.ts';
+import { createBus, sourceSeconds, startKeepAlive } from '../workarounds.ts';
+import { createDelay, delayTailFrames } from './delay.ts';
+import type { Effect } from './effect.ts';
+import { createKnob } from './knob.ts';
+import { createReverb, REVERB_TAIL_FRAMES } from './reverb.ts';
+import { createStrip, type Strip, type StripLevels } from './strip.ts';
+
+/** The part of a song that the mixer follows. */
+export type Mix = Pick<Song, 'settings' | 'samplers'>;
+
+export interface Mixer {
+  /** Undefined for a sampler that is not in the mix. */
+  inputOf(samplerId: string): AudioNode | undefined;
+  update(mix: Mix): void;
+  /** Lets the mixer idle from `frame` on, without which the engine could never free it. */
+  stop(frame: number): void;
+}
+
+/** How long the effects ring on after a track's last sound. */
+export function tailFrames({ settings, samplers }: Mix, samplerId: string): number {
+  const sampler = samplers.get(samplerId);
+  const delayFrames = sampler?.delaySend ? delayTailFrames(settings) : 0;
+  const reverbFrames = sampler?.reverbSend ? REVERB_TAIL_FRAMES : 0;
+
+  return Math.max(delayFrames, reverbFrames);
+}
+
+/** A strip for each sampler, the song's delay and reverb, and the master volume. */
+export function createMixer(context: Context, output: AudioNode, initialMix: Mix): Mixer {
+  const keepAlive = startKeepAlive(context);
+  const sum = createBus(context, initialMix.settings.masterVolume);
+  const masterVolume = createKnob(context, sum.gain, initialMix.settings.masterVolume);
+  keepAlive.connect(sum);
+  sum.connect(output);
+
+  const strips = new Map<string, Strip>();
+  let mix = initialMix;
+  let delay: Effect | undefined;
+  let reverb: Effect | undefined;
+
+  function keptAlive<Part extends { input: AudioNode }>(part: Part): Part {
+    keepAlive.connect(part.input);
+    return part;
+  }
+
+  const outputs = {
+    mix: sum,
+    delay: () => (delay ??= keptAlive(createDelay(context, sum, mix.settings))).input,
+    reverb: () => (reverb ??= keptAlive(createReverb(context, sum, mix.settings))).input,
+  };
+
+  function updateStrips(): void {
+    for (const sampler of mix.samplers.values()) {
+      const levels = levelsOf(mix, sampler);
+      const strip = strips.get(sampler.id);
+
+      if (strip) strip.update(levels);
+      else strips.set(sampler.id, keptAlive(createStrip(context, outputs, levels)));
+    }
+  }
+
+  /** The strip fades out, idles once its last voice has ended, and is then collected. */
+  function retireStrip(sampler: Sampler): void {
+    const strip = strips.get(sampler.id);
+    if (!strip) return;
+
+    strip.update({ ...sampler, volume: 0 });
+    keepAlive.disconnect(strip.input);
+    strips.delete(sampler.id);
+  }
+
+  updateStrips();
+
+  return {
+    inputOf: (samplerId) => strips.get(samplerId)?.input,
+    stop: (frame) => keepAlive.stop(sourceSeconds(frame)),
+
+    update(next) {
+      if (next.settings === mix.settings && next.samplers === mix.samplers) return;
+
+      for (const sampler of mix.samplers.values()) {
+        if (!next.samplers.has(sampler.id)) retireStrip(sampler);
+      }
+
+      mix = next;
+      masterVolume.turnTo(mix.settings.masterVolume);
+      delay?.update(mix.settings);
+      reverb?.update(mix.settings);
+      updateStrips();
+    },
+  };
+}
+
+function levelsOf(mix: Mix, sampler: Sampler): StripLevels {
+  return isAudible(mix, sampler) ? sampler : { ...sampler, volume: 0 };
+}

@@ -1,0 +1,81 @@
+import { createActor, fromCallback } from 'xstate';
+import { createStore } from 'zustand/vanilla';
+
+import { createAudition } from './live/audition.ts';
+import { startRun } from './live/run.ts';
+import type { Speaker } from './live/speaker.ts';
+import type { ObtainMedia } from './samples/obtainMedia.ts';
+import type { SampleBank } from './samples/sampleBank.ts';
+import { transportMachine, type MoveEvent } from './transportMachine.ts';
+import type { Playable, Player, PlayerState } from './types.ts';
+
+interface PlayerDependencies {
+  speaker: Speaker;
+  samples: SampleBank;
+  obtainMedia: ObtainMedia;
+}
+
+const INITIAL_STATE: PlayerState = {
+  status: 'stopped',
+  playable: null,
+  failedId: null,
+  heardStep: null,
+  elapsedSeconds: 0,
+  aloneSamplerId: null,
+  triedSound: null,
+};
+
+export function createPlayer(dependencies: PlayerDependencies): Player {
+  const { speaker, samples } = dependencies;
+  const store = createStore(() => INITIAL_STATE);
+  const audition = createAudition(speaker, samples);
+
+  const run = fromCallback<MoveEvent, Playable>(({ input, sendBack, receive }) => {
+    const running = startRun(input, { ...dependencies, getListening: store.getState }, sendBack);
+    receive(({ range }) => running.moveTo(range));
+    return () => running.abandon();
+  });
+
+  const transport = createActor(transportMachine.provide({ actors: { run } }));
+  transport.subscribe(({ value, context }) => {
+    store.setState({ ...context, status: value === 'stopped' ? value : value.active });
+  });
+  transport.start();
+
+  function silence(): void {
+    audition.cancel();
+    speaker.stop();
+  }
+
+  function stop(): void {
+    silence();
+    transport.send({ type: 'stop' });
+  }
+
+  return {
+    store,
+    stop,
+    moveTo: (range) => transport.send({ type: 'move', range }),
+    listenAlone: (aloneSamplerId) => store.setState({ aloneSamplerId }),
+
+    play(playable) {
+      silence();
+      transport.send({ type: 'play', playable });
+    },
+
+    interrupt() {
+      stop();
+      speaker.close();
+    },
+
+    audition(song, notes) {
+      // A tap during a phone call still edits the song, and its silence needs no apology.
+      if (store.getState().status === 'stopped') audition.play(song, notes).catch(() => undefined);
+    },
+
+    trySound(triedSound) {
+      if (triedSound) void samples.load(triedSound.sample.id, triedSound.sample);
+      store.setState({ triedSound });
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export const player = {
+  failed: 'Can’t play that right now. You may be offline, or on a call.',
+};

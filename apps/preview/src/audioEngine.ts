@@ -1,0 +1,21 @@
+import { SAMPLE_RATE } from '@stepjam/core/music';
+import { createEngine } from '@stepjam/mobile/src/audio/createEngine.ts';
+import type { AudioEngine } from '@stepjam/mobile/src/audio/ports.ts';
+
+export const audioEngine: AudioEngine = createEngine({
+  classes: { GainNode, DelayNode },
+  createLiveContext: () => new AudioContext({ sampleRate: SAMPLE_RATE }),
+  createOfflineContext: (frames) => new OfflineAudioContext(2, frames, SAMPLE_RATE),
+  decode: (file) => new OfflineAudioContext(2, 1, SAMPLE_RATE).decodeAudioData(file),
+
+  playFile(_context, uri) {
+    const audio = new Audio(uri);
+    audio.autoplay = true;
+
+    return {
+      hasEnded: () => audio.ended || audio.error !== null,
+      stop: () => audio.pause(),
+      close: () => audio.removeAttribute('src'),
+    };
+  },
+});

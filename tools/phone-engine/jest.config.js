@@ -1,0 +1,8 @@
+// Runs the app's audio tests, and those that only the phone's engine can run, on that engine.
+module.exports = {
+  preset: 'jest-expo',
+  rootDir: '../../apps/mobile',
+  roots: ['<rootDir>/src/audio', __dirname],
+  setupFiles: [require.resolve('./jest.setup.ts'), require.resolve('./tape.ts')],
+  testTimeout: 300_000,
+};
