@@ -6,6 +6,7 @@ export default defineConfig({
     include: ['{src,test}/**/*.test.ts'],
     // The audio tests also run under Jest, on the phone's engine, so they import no runner.
     globals: true,
+    setupFiles: ['test/audio/setup.ts'],
     testTimeout: 120_000,
     hookTimeout: 180_000,
   },
