@@ -1,1 +1,25 @@
-export const arranger = {};
+export const arranger = {
+  used: '{{used}} of {{max}} slots',
+  hint: 'Tap a pattern to add it. Hold a slot to move it.',
+  addHint: 'Adds it to the end of the song',
+  addSlot: 'Add a slot',
+  editSlot: 'Edit slot {{number}}',
+  slot: 'Slot {{number}}',
+  slotHint: 'Play starts from the selected slot',
+  emptySlot: 'Empty',
+  silence: 'One measure of silence',
+  mutedTracks_one: '{{count}} track muted',
+  mutedTracks_other: '{{count}} tracks muted',
+  pattern: 'Pattern',
+  tracks: 'Tracks that play here',
+  actions: {
+    moveEarlier: 'Move earlier',
+    moveLater: 'Move later',
+    duplicate: 'Duplicate',
+    remove: 'Remove',
+  },
+  empty: {
+    title: 'Turn your patterns into a song',
+    message: 'Tap the patterns below in the order that they should play.',
+  },
+};

@@ -1,3 +1,27 @@
 import type { arranger as en } from '../en/arranger.ts';
 
-export const arranger: typeof en = {};
+export const arranger: typeof en = {
+  used: '{{used}} slot su {{max}}',
+  hint: 'Tocca un pattern per aggiungerlo. Tieni premuto uno slot per spostarlo.',
+  addHint: 'Lo aggiunge in fondo al brano',
+  addSlot: 'Aggiungi uno slot',
+  editSlot: 'Modifica slot {{number}}',
+  slot: 'Slot {{number}}',
+  slotHint: 'La riproduzione parte dallo slot selezionato',
+  emptySlot: 'Vuoto',
+  silence: 'Una battuta di pausa',
+  mutedTracks_one: '{{count}} traccia silenziata',
+  mutedTracks_other: '{{count}} tracce silenziate',
+  pattern: 'Pattern',
+  tracks: 'Tracce che suonano qui',
+  actions: {
+    moveEarlier: 'Sposta prima',
+    moveLater: 'Sposta dopo',
+    duplicate: 'Duplica',
+    remove: 'Rimuovi',
+  },
+  empty: {
+    title: 'Dai pattern al brano',
+    message: 'Tocca i pattern qui sotto nell’ordine in cui devono suonare.',
+  },
+};
