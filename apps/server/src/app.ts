@@ -15,6 +15,7 @@ import { registerOpenApi } from './http/openApi.ts';
 import { createInvitationJobs } from './invitations/jobs.ts';
 import { registerInvitationRoutes } from './invitations/routes.ts';
 import type { Job } from './jobs/job.ts';
+import { registerLibraryRoutes } from './library/routes.ts';
 import { registerLinkRoutes } from './links/routes.tsx';
 import { createMediaJobs } from './media/jobs.ts';
 import { registerMediaRoutes } from './media/routes.ts';
@@ -52,6 +53,7 @@ export async function buildApp(dependencies: Dependencies): Promise<{ app: App; 
   registerVersionRoutes(app, dependencies);
 
   registerMediaRoutes(app, dependencies);
+  registerLibraryRoutes(app);
   registerSampleRoutes(app, dependencies);
   registerExportRoutes(app, dependencies);
   registerCommunityRoutes(app, dependencies);

@@ -3,6 +3,8 @@ import { migrate } from './db/migrate.ts';
 import { closeDependencies, openDependencies, type Dependencies } from './dependencies.ts';
 import type { App } from './http/createHttpApp.ts';
 import { startWorker } from './jobs/startWorker.ts';
+import { createProgressBar } from './library/progressBar.ts';
+import { seedLibrary } from './library/seedLibrary.ts';
 import type { Logger } from './monitoring/logger.ts';
 import { collectMetrics, createMetricsApp } from './monitoring/metrics.ts';
 import type { Settings } from './settings.ts';
@@ -22,10 +24,17 @@ export async function createServer(settings: Settings, logger: Logger): Promise<
   await migrate(settings.databaseUrl, logger);
 
   const dependencies = await openDependencies(settings, logger);
-  const { app, jobs } = await buildApp(dependencies);
-  const worker = await startWorker(jobs, dependencies.database.pool, logger);
+  const { database, storage, metrics } = dependencies;
+  await seedLibrary({
+    db: database.asOwner,
+    storage,
+    onProgress: createProgressBar(process.stderr),
+  });
 
-  const metricsApp = createMetricsApp(dependencies.metrics);
+  const { app, jobs } = await buildApp(dependencies);
+  const worker = await startWorker(jobs, database.pool, logger);
+
+  const metricsApp = createMetricsApp(metrics);
   if (settings.metrics) collectMetrics(app, dependencies);
 
   return {

@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { startInbox } from '../dev/inbox.ts';
 import { createThrowawayDatabase } from '../dev/throwawayDatabase.ts';
 import { freePort } from './freePort.ts';
+import { copyLibraryAudio, SEEDED } from './seededTemplate.ts';
 
 export type Variables = Record<string, string>;
 
@@ -18,9 +19,10 @@ export interface Surroundings {
 }
 
 export async function createSurroundings(): Promise<Surroundings> {
-  const database = await createThrowawayDatabase();
+  const database = await createThrowawayDatabase(SEEDED);
   const inbox = await startInbox();
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'stepjam-media-'));
+  await copyLibraryAudio(mediaDirectory);
 
   return {
     databaseUrl: database.url,
