@@ -8,9 +8,12 @@ import { useSongSamples } from './useSamples.ts';
 type NamedSampler = Pick<Sampler, 'kind' | 'sampleId'>;
 
 /** A track goes by the name of its sound, or by its kind until that name is known. */
-export function useTrackName(openSong: OpenSong): (sampler: NamedSampler) => string {
+export function useTrackName(
+  openSong: OpenSong,
+  formerSampleIds?: readonly string[],
+): (sampler: NamedSampler) => string {
   const { t } = useTranslation('music');
-  const samples = useSongSamples(openSong);
+  const samples = useSongSamples(openSong, formerSampleIds);
 
   return useCallback(
     ({ kind, sampleId }) =>

@@ -1,0 +1,81 @@
+import type { Presence } from '@stepjam/core/api/socket';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { EditorTab } from '../../../navigation/routes.ts';
+import { useSongState } from '../../../studio/useSong.ts';
+import { Avatar } from '../../../ui/Avatar.tsx';
+import { usePrompts } from '../../../ui/prompts/PromptHost.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { size } from '../../../ui/theme.ts';
+import { Touchable } from '../../../ui/Touchable.tsx';
+import { useEditor } from '../useEditor.ts';
+
+/** Any more would leave a small phone no room for the title. */
+const MAX_AVATARS = 2;
+
+/** Who else has the song open. A tap on a person goes to where they are working. */
+export function OnlinePeople(): ReactNode {
+  const { t } = useTranslation(['editor', 'music', 'common']);
+  const { openMenu } = usePrompts();
+  const { openSong, select } = useEditor();
+  const others = useSongState(openSong, (state) => state.others);
+
+  function nameOf({ displayName }: Presence): string {
+    return displayName || t('common:unnamedUser');
+  }
+
+  function whereIs(person: Presence): string {
+    const { pattern } = person;
+    return pattern === null ? t(`tabs.${tabOf(person)}`) : t('music:pattern', { pattern });
+  }
+
+  function goTo(person: Presence): void {
+    select({ tab: tabOf(person) });
+    if (person.pattern !== null) select({ pattern: person.pattern });
+    if (person.samplerId !== null) select({ samplerId: person.samplerId });
+  }
+
+  function listEveryone(): void {
+    const items = others.map((person) => ({
+      label: nameOf(person),
+      detail: whereIs(person),
+      onPress: () => goTo(person),
+    }));
+    openMenu({ title: t('people.title'), items });
+  }
+
+  return (
+    <>
+      {others.slice(0, MAX_AVATARS).map((person) => (
+        <Touchable
+          key={person.userId}
+          aria-label={t('people.goTo', { name: nameOf(person) })}
+          aria-valuetext={whereIs(person)}
+          testID="online-person"
+          onPress={() => goTo(person)}
+          style={styles.person}
+        >
+          <Avatar name={nameOf(person)} size={30} />
+        </Touchable>
+      ))}
+      {others.length > MAX_AVATARS && (
+        <Touchable aria-label={t('people.title')} onPress={listEveryone} style={styles.person}>
+          <Text variant="label" allowFontScaling={false}>
+            +{others.length - MAX_AVATARS}
+          </Text>
+        </Touchable>
+      )}
+    </>
+  );
+}
+
+function tabOf({ pattern, samplerId }: Presence): EditorTab {
+  if (pattern !== null) return 'patterns';
+  return samplerId === null ? 'arranger' : 'mixer';
+}
+
+const styles = StyleSheet.create({
+  person: { minWidth: 34, height: size.touch, alignItems: 'center', justifyContent: 'center' },
+});

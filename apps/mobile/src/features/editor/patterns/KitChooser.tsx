@@ -1,0 +1,68 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFailureMessage } from '../../../i18n/useFailureMessage.ts';
+import { useKits } from '../../../studio/useKits.ts';
+import { Banner } from '../../../ui/Banner.tsx';
+import { Button } from '../../../ui/Button.tsx';
+import { LoadingState } from '../../../ui/LoadingState.tsx';
+import { ScrollBody } from '../../../ui/ScrollBody.tsx';
+import { Text } from '../../../ui/Text.tsx';
+import { size, space } from '../../../ui/theme.ts';
+import { KitCard } from './KitCard.tsx';
+import { useAddSampler } from './useAddSampler.ts';
+
+/** What a song with no samplers shows. */
+export function KitChooser(): ReactNode {
+  const { t } = useTranslation(['patterns', 'common']);
+  const messageOf = useFailureMessage();
+  const { data: kits, error, isPending, refetch } = useKits();
+  const addSampler = useAddSampler();
+
+  return (
+    <ScrollBody contentContainerStyle={styles.content}>
+      <View style={styles.texts}>
+        <Text role="heading" variant="title">
+          {t('kits.title')}
+        </Text>
+        <Text color="quiet">{t('kits.message')}</Text>
+      </View>
+
+      {isPending && <LoadingState />}
+      {!kits && error && (
+        <Banner
+          tone="error"
+          message={messageOf(error)}
+          action={{ label: t('common:retry'), onPress: () => void refetch() }}
+        />
+      )}
+      <View style={styles.cards}>
+        {kits?.map((kit, index) => (
+          <KitCard key={kit.id} kit={kit} index={index} />
+        ))}
+      </View>
+
+      <Button
+        variant="link"
+        icon={Plus}
+        label={t('addSampler.title')}
+        testID="add-sampler"
+        onPress={addSampler}
+      />
+    </ScrollBody>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+  },
+  texts: { gap: space.xs, paddingHorizontal: space.sm },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

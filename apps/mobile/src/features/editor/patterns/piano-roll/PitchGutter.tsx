@@ -1,0 +1,96 @@
+import { isInScale } from '@stepjam/core/music';
+import type { Sampler } from '@stepjam/core/song';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+
+import { useNoteNames } from '../../../../i18n/useNoteNames.ts';
+import { Text } from '../../../../ui/Text.tsx';
+import { colors } from '../../../../ui/theme.ts';
+import { isRoot, pitchesInView, type RollView } from './rollGeometry.ts';
+import type { RollScroll } from './useRollScroll.ts';
+
+/** On a phone 390 points wide, this leaves 44 for each step. */
+const WIDTH = 38;
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface Props {
+  sampler: Sampler;
+  view: RollView;
+  scroll: RollScroll;
+  onScrollTo: (topRow: number) => void;
+}
+
+/** Names the rows. It is also what scrolls them, since a drag on the roll itself paints. */
+export const PitchGutter = memo(function PitchGutter(props: Props): ReactNode {
+  const { sampler, view, scroll, onScrollTo } = props;
+  const { t } = useTranslation('patterns');
+  const { pitchName } = useNoteNames();
+  const names = pitchesInView(view).map((pitch) => pitchName(pitch, sampler));
+
+  function turnPage({ nativeEvent }: AccessibilityActionEvent): void {
+    const rows = view.grid.rowCount - 1;
+    onScrollTo(view.topRow + (nativeEvent.actionName === 'increment' ? -rows : rows));
+  }
+
+  return (
+    <GestureDetector gesture={scroll.drag}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={t('gutter.name')}
+        aria-valuetext={t('gutter.range', { lowest: names.at(-1), highest: names[0] })}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={turnPage}
+        testID="pitch-gutter"
+        style={styles.gutter}
+      >
+        <Animated.View style={[styles.rows, { transform: scroll.transform }]}>
+          {view.pitches.map((pitch) => (
+            <View
+              key={pitch}
+              style={[
+                styles.row,
+                { height: view.grid.cellSize.height },
+                isRoot(pitch, sampler) && styles.root,
+              ]}
+            >
+              <Text
+                variant="caption"
+                color={isRoot(pitch, sampler) ? 'text' : 'quiet'}
+                allowFontScaling={false}
+                numberOfLines={1}
+                style={[
+                  styles.name,
+                  !isInScale(pitch, sampler.rootNote, sampler.mode) && styles.outside,
+                ]}
+              >
+                {pitchName(pitch, sampler)}
+              </Text>
+            </View>
+          ))}
+        </Animated.View>
+        <ChevronUp color={colors.faint} size={12} />
+        <ChevronDown color={colors.faint} size={12} />
+      </View>
+    </GestureDetector>
+  );
+});
+
+const styles = StyleSheet.create({
+  gutter: {
+    width: WIDTH,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    overflow: 'hidden',
+  },
+  rows: { position: 'absolute', top: 0, width: WIDTH, pointerEvents: 'none' },
+  row: { alignItems: 'center', justifyContent: 'center' },
+  root: { backgroundColor: colors.raised },
+  name: { fontSize: 11 },
+  outside: { textDecorationLine: 'line-through' },
+});
