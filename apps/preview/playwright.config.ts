@@ -20,7 +20,8 @@ export default defineConfig({
   webServer: [
     {
       name: 'server',
-      command: 'node --import tsx ../server/test/serve.ts',
+      command: 'node --import tsx test/serve.ts',
+      cwd: '../server',
       // Playwright puts each named group in the environment, in upper case.
       wait: { stdout: /"url":"(?<server_url>[^"]+)","inboxUrl":"(?<inbox_url>[^"]+)"/ },
       gracefulShutdown: { signal: 'SIGTERM', timeout: 60_000 },

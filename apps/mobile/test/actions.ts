@@ -25,3 +25,8 @@ export async function signInWithPassword(email: string, password = PASSWORD): Pr
   await type('Password', password);
   await tap('Continue');
 }
+
+export async function chooseName(name: string): Promise<void> {
+  await type('Display name', name);
+  await tap('Start making music');
+}

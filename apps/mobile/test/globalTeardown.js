@@ -1,1 +1,1 @@
-module.exports = () => globalThis.endRun();
+module.exports = () => globalThis.stopServer();

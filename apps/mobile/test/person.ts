@@ -45,6 +45,8 @@ export async function createPerson(role: string) {
       if (refused.length > 0) throw new Error(`The edit was refused: ${JSON.stringify(refused)}`);
     },
 
+    createInvitation: (songId: string) => orThrow(createInvitationLink(http, songId)),
+
     /** Invites someone, who accepts at once. */
     async bringIn(songId: string, guest: { http: Http }) {
       const { url } = await orThrow(createInvitationLink(http, songId));

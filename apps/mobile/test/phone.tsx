@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync } from 'node:fs';
 import { act, render, screen } from '@testing-library/react-native';
 import { toast } from 'sonner-native';
 
@@ -49,7 +48,7 @@ export function launchApp({ signedInAs, link, services: overrides }: Launch = {}
     reportError: jest.fn(),
     audioEngine: createAudioEngine(node.webAudio),
     audioFocus: createAudioFocus(),
-    audioFiles: createAudioFiles(fetch, mkdtempSync(`${process.env.PHONES_DIR}/audio-`)),
+    audioFiles: createAudioFiles(network.fetch),
   };
   const services: Services = { ...standIns, ...overrides };
 

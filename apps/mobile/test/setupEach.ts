@@ -14,6 +14,9 @@ declare global {
   var IS_REACT_ACT_ENVIRONMENT: boolean | undefined;
 }
 
+// Expo's fetch is native, so its stand-in here is Node's.
+globalThis.fetch = node.fetch;
+
 configure({ asyncUtilTimeout: 30_000 });
 
 // A real server answers when it likes, never inside `act`, so tests wait for what they expect.

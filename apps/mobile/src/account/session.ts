@@ -3,7 +3,7 @@ import { Result } from 'neverthrow';
 import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '../services/services.ts';
-import type { ReadonlyStore } from '../sync/types.ts';
+import type { ReadonlyStore } from '../';
 
 export const SIGN_IN_KEY = 'sign-in.v1';
 

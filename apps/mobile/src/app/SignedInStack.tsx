@@ -1,7 +1,12 @@
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 
 import { AccountScreen } from '../features/account/AccountScreen.tsx';
+import { ActivityScreen } from '../features/activity/ActivityScreen.tsx';
+import { VersionScreen } from '../features/activity/VersionScreen.tsx';
 import { SongEditorScreen } from '../features/editor/SongEditorScreen.tsx';
+import { NoteDetailScreen } from '../features/editor/sound/NoteDetailScreen.tsx';
+import { SamplerDetailScreen } from '../features/editor/sound/SamplerDetailScreen.tsx';
 import { AcceptInvitationScreen } from '../features/invite/AcceptInvitationScreen.tsx';
 import { InviteScreen } from '../features/invite/InviteScreen.tsx';
 import { JoinWithCodeScreen } from '../features/invite/JoinWithCodeScreen.tsx';
@@ -9,9 +14,19 @@ import { NewSongScreen } from '../features/new-song/NewSongScreen.tsx';
 import { SongSettingsScreen } from '../features/song-settings/SongSettingsScreen.tsx';
 import { PlayerEffects } from '../studio/PlayerEffects.tsx';
 import { SyncToasts } from '../studio/SyncToasts.tsx';
+import { colors, radius } from '../ui/theme.ts';
 import { AppNavigator } from './AppNavigator.tsx';
 import { Stack } from './stack.ts';
 import { Tabs } from './Tabs.tsx';
+
+/** Low enough at first to leave the beat in view. */
+const FORM_SHEET: NativeStackNavigationOptions = {
+  presentation: 'formSheet',
+  sheetAllowedDetents: [0.68, 0.94],
+  sheetGrabberVisible: true,
+  sheetCornerRadius: radius.sheet,
+  contentStyle: { backgroundColor: colors.panel },
+};
 
 export function SignedInStack(): ReactNode {
   const effects = (
@@ -31,6 +46,8 @@ export function SignedInStack(): ReactNode {
         options={{ gestureEnabled: false }}
       />
       <Stack.Screen name="SongSettings" component={SongSettingsScreen} />
+      <Stack.Screen name="Activity" component={ActivityScreen} />
+      <Stack.Screen name="Version" component={VersionScreen} />
       <Stack.Screen name="Invite" component={InviteScreen} />
       <Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
       <Stack.Screen name="JoinWithCode" component={JoinWithCodeScreen} />
@@ -38,6 +55,11 @@ export function SignedInStack(): ReactNode {
 
       <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
         <Stack.Screen name="NewSong" component={NewSongScreen} />
+      </Stack.Group>
+
+      <Stack.Group screenOptions={FORM_SHEET}>
+        <Stack.Screen name="SamplerDetail" component={SamplerDetailScreen} />
+        <Stack.Screen name="NoteDetail" component={NoteDetailScreen} />
       </Stack.Group>
     </AppNavigator>
   );

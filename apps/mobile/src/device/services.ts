@@ -6,7 +6,7 @@ import { fetch } from 'expo/fetch';
 
 import type { Services } from '../services/services.ts';
 import { appSignals } from './appSignals.ts';
-import { audioEngine } from './audioEngine.ts';
+import { createAudioEngine } from './audioEngine.ts';
 import { audioFiles } from './audioFiles.ts';
 import { audioFocus } from './audioFocus.ts';
 import { haptics } from './haptics.ts';
@@ -31,7 +31,7 @@ export function createServices(serverUrl: string): Services {
     sharing,
     keepAwake,
     reportError,
-    audioEngine,
+    audioEngine: createAudioEngine(),
     audioFocus,
     audioFiles,
   };

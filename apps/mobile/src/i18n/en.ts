@@ -17,6 +17,7 @@ import { songs } from './en/songs.ts';
 import { songSettings } from './en/songSettings.ts';
 import { sound } from './en/sound.ts';
 import { sync } from './en/sync.ts';
+import { units } from './en/units.ts';
 
 export const en = {
   account,
@@ -38,4 +39,5 @@ export const en = {
   songSettings,
   sound,
   sync,
+  units,
 };

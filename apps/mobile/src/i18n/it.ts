@@ -18,6 +18,7 @@ import { songs } from './it/songs.ts';
 import { songSettings } from './it/songSettings.ts';
 import { sound } from './it/sound.ts';
 import { sync } from './it/sync.ts';
+import { units } from './it/units.ts';
 
 export const it: typeof en = {
   account,
@@ -39,4 +40,5 @@ export const it: typeof en = {
   songSettings,
   sound,
   sync,
+  units,
 };

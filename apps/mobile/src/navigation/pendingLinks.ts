@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '../services/services.ts';
 import { createFolder } from '../sync/folder.ts';
-import type { ReadonlyStore } from '../sync/types.ts';
+import type { ReadonlyStore } from '../';
 import { useProvided } from '../ui/useProvided.ts';
 import { type Link, parseLink } from './parseLink.ts';
 

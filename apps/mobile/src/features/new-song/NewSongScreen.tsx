@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { SONG_LIST_KEY } from '../../account/queryKeys.ts';
 import { useAccount } from '../../account/useAccount.ts';
 import { createSong } from '../../api/songs.ts';
+import { useFormatField } from '../../i18n/useFormatField.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useAppForm } from '../../ui/form/useAppForm.ts';
 import { useDiscardPrompt } from '../../ui/form/useDiscardPrompt.ts';
@@ -27,6 +28,7 @@ const BLANK_SONG: { title: string; visibility: Visibility; bpm: number } = {
 
 export function NewSongScreen({ navigation }: ScreenProps<'NewSong'>): ReactNode {
   const { t } = useTranslation('songs');
+  const formatField = useFormatField();
   const { http, queryClient } = useAccount();
   const { failure, attempt } = useLastFailure();
 
@@ -70,7 +72,7 @@ export function NewSongScreen({ navigation }: ScreenProps<'NewSong'>): ReactNode
               label={t('fields.bpm')}
               value={field.state.value}
               range={RANGES.bpm}
-              format={(value) => t('fields.bpmValue', { value })}
+              format={(bpm) => formatField('bpm', bpm)}
               testID="song-bpm"
               onChange={field.handleChange}
             />

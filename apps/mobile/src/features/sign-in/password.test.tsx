@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { signInWithPassword, tap, type } from '../../../test/actions.ts';
+import { chooseName, signInWithPassword, tap } from '../../../test/actions.ts';
 import { createPerson, uniqueEmail } from '../../../test/person.ts';
 import { launchApp } from '../../../test/phone.tsx';
 
@@ -10,8 +10,7 @@ test('a first sign-in shows the address, asks for a name, and leads to Songs', a
 
   await signInWithPassword(` ${email.toUpperCase()} `);
   expect(await screen.findByText(email)).toBeOnTheScreen();
-  await type('Display name', 'Creator');
-  await tap('Start making music');
+  await chooseName('Creator');
 
   expect(await screen.findByRole('button', { name: 'Create your first song' })).toBeOnTheScreen();
 });

@@ -2,12 +2,14 @@ import { type Change, RANGES, updateSong } from '@stepjam/core/song';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFormatField } from '../../i18n/useFormatField.ts';
 import { useSong } from '../../studio/useSong.ts';
 import type { OpenSong } from '../../sync/types.ts';
 import { SliderField } from '../../ui/SliderField.tsx';
 
 export function GrooveFields({ openSong }: { openSong: OpenSong }): ReactNode {
   const { t } = useTranslation('songs');
+  const formatField = useFormatField();
   const settings = useSong(openSong, (song) => song.settings);
 
   return (['bpm', 'swing'] as const).map((name) => {
@@ -19,7 +21,7 @@ export function GrooveFields({ openSong }: { openSong: OpenSong }): ReactNode {
         label={t(`fields.${name}`)}
         value={settings[name]}
         range={RANGES[name]}
-        format={(value) => t(`fields.${name}Value`, { value })}
+        format={(value) => formatField(name, value)}
         testID={`song-${name}`}
         onSlide={(value) => openSong.draft(value === null ? null : changeTo(value))}
         onChange={(value) => void openSong.edit(changeTo(value))}

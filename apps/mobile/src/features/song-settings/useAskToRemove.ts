@@ -3,7 +3,7 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../account/useAccount.ts';
-import { revertEdits } from '../../api/revert.ts';
+import { revertEdits } from '../../api/history.ts';
 import { removeParticipant } from '../../api/songAccess.ts';
 import { usePrompts } from '../../ui/prompts/PromptHost.tsx';
 import { showToast } from '../../ui/toast.tsx';

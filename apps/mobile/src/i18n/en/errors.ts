@@ -20,6 +20,8 @@ export const errors = {
   song_deleted: 'This song was deleted',
   song_limit: 'You have as many songs as an account can hold. Delete one to make room.',
   socket_limit: 'Too many songs are open on your devices. Close one.',
+  block_limit: 'You can’t block any more people. Unblock someone first.',
+  edit_refused: 'There is no room for that in the song. Remove a track first.',
   version_limit: 'This song has as many named versions as it can hold.',
 
   cannot_invite_self: 'That is your own address.',

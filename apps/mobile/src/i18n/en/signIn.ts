@@ -15,7 +15,7 @@ export const signIn = {
     explanation: 'Open the link on this phone, or type the code here.',
     label: 'Code',
     invalid: 'The code has {{length}} digits.',
-    submit: 'Sign in',
+    submit: 'Continue',
     sendAgain: 'Send it again',
     sentAgain: 'We sent a new e-mail.',
   },

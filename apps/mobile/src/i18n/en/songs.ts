@@ -17,9 +17,7 @@ export const songs = {
     title: 'Title',
     titleInvalid: 'Give it a title of 1 to {{max}} characters.',
     bpm: 'Tempo',
-    bpmValue: '{{value}} BPM',
     swing: 'Swing',
-    swingValue: '{{value}}%',
   },
   newSong: { title: 'New song', submit: 'Create song' },
 };

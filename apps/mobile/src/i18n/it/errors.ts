@@ -20,6 +20,8 @@ export const errors: typeof en = {
   song_deleted: 'Questo brano è stato eliminato',
   song_limit: 'Hai raggiunto il numero massimo di brani. Eliminane uno per fare spazio.',
   socket_limit: 'Hai troppi brani aperti sui tuoi dispositivi. Chiudine uno.',
+  block_limit: 'Non puoi bloccare altre persone. Prima sbloccane una.',
+  edit_refused: 'Non c’è spazio nel brano. Rimuovi prima una traccia.',
   version_limit: 'Questo brano ha raggiunto il numero massimo di versioni con nome.',
 
   cannot_invite_self: 'Questo è il tuo indirizzo.',

@@ -17,7 +17,7 @@ export const signIn: typeof en = {
     explanation: 'Apri il link su questo telefono, oppure scrivi qui il codice.',
     label: 'Codice',
     invalid: 'Il codice ha {{length}} cifre.',
-    submit: 'Accedi',
+    submit: 'Continua',
     sendAgain: 'Invia di nuovo',
     sentAgain: 'Abbiamo inviato una nuova e-mail.',
   },

@@ -19,9 +19,7 @@ export const songs: typeof en = {
     title: 'Titolo',
     titleInvalid: 'Scrivi un titolo da 1 a {{max}} caratteri.',
     bpm: 'Tempo',
-    bpmValue: '{{value}} BPM',
     swing: 'Swing',
-    swingValue: '{{value}}%',
   },
   newSong: { title: 'Nuovo brano', submit: 'Crea il brano' },
 };
