@@ -35,6 +35,5 @@ end $$;
 create trigger remove_chunks after delete or update of is_finished on uploads
 for each row execute function remove_chunks();
 
--- The server may have stopped between storing the whole file and recording it.
-create trigger remove_file after delete on uploads
-for each row when (not old.is_finished) execute function remove_file();
+-- For a file that was stored but never recorded. The job spares one that a row names.
+create trigger remove_file after delete on uploads for each row execute function remove_file();

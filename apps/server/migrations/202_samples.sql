@@ -25,7 +25,7 @@ create table samples (
 
   -- To the millisecond, so that a page's cursor holds it exactly.
   created_at timestamptz(3) not null default now(),
-  -- Set when its owner deleted it but songs still use it.
+  -- Set when its owner deleted it but songs still use it. From then on it is for those songs alone.
   deleted_at timestamptz
 );
 

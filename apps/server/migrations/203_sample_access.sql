@@ -10,7 +10,7 @@ create function is_in_readable_song(sample uuid) returns boolean language sql st
 return exists (select from song_samples where sample_id = sample);
 
 create policy listeners on samples for select using (
-  (shared and current_user_id() is not null)
+  (shared and deleted_at is null and current_user_id() is not null)
   or owner_id = current_user_id()
   or is_in_readable_song(id)
 );
@@ -34,7 +34,9 @@ language sql security definer set search_path = public, pg_temp
 begin atomic
   insert into song_samples (song_id, sample_id)
   select song, id from samples
-  where id = any(wanted) and (shared or owner_id = current_user_id()) and can_edit_song(song)
+  where id = any(wanted)
+    and ((shared and deleted_at is null) or owner_id = current_user_id())
+    and can_edit_song(song)
   for key share
   on conflict do nothing;
 

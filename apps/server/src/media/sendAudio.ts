@@ -46,9 +46,11 @@ function requestedRange(
   reply: FastifyReply,
   sizeBytes: number,
 ): ByteRange | undefined {
-  const ranges = parseRange(sizeBytes, request.headers.range ?? '', { combine: true });
+  const header = request.headers.range ?? '';
+  const ranges = parseRange(sizeBytes, header, { combine: true });
 
-  if (ranges === UNSATISFIABLE) {
+  // The parser also rejects "the last N bytes" of a shorter file, which means all of it.
+  if (ranges === UNSATISFIABLE && !header.startsWith('bytes=-')) {
     reply.header('content-range', `bytes */${sizeBytes}`);
     throw new ApiError(
       416,

@@ -10,13 +10,12 @@ import { songParamsSchema } from '@stepjam/core/api/songs';
 
 import { callerOf } from '../http/authentication.ts';
 import type { App } from '../http/createHttpApp.ts';
-import type { MediaDependencies } from '../media/dependencies.ts';
 import { requireAccess } from '../songs/access.ts';
 import { deleteSample, updateSample } from './manageSamples.ts';
 import { listSamples, listSongSamples, readSample } from './readSamples.ts';
-import { registerSampleUploadRoutes } from './uploadRoutes.ts';
+import { registerSampleUploadRoutes, type SampleDependencies } from './uploadRoutes.ts';
 
-export function registerSampleRoutes(app: App, dependencies: MediaDependencies): void {
+export function registerSampleRoutes(app: App, dependencies: SampleDependencies): void {
   const { database } = dependencies;
 
   registerSampleUploadRoutes(app, dependencies);

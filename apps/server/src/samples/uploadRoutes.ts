@@ -8,6 +8,7 @@ import { uploadProgressSchema } from '@stepjam/core/api/uploads';
 
 import { callerOf } from '../http/authentication.ts';
 import type { App } from '../http/createHttpApp.ts';
+import type { RateLimits } from '../http/rateLimits.ts';
 import type { MediaDependencies } from '../media/dependencies.ts';
 import { offsetHeaders, readChunk } from '../uploads/chunk.ts';
 import { receiveChunk } from '../uploads/receiveChunk.ts';
@@ -15,8 +16,16 @@ import { requireUpload, resumeOffset, type Upload } from '../uploads/upload.ts';
 import { readSample } from './readSamples.ts';
 import { beginSample, SAMPLE_DESTINATION, samplePath } from './uploadSample.ts';
 
-export function registerSampleUploadRoutes(app: App, dependencies: MediaDependencies): void {
-  const { database } = dependencies;
+/** The thirty slots alone do not bound storage, since songs keep deleted samples. */
+const UPLOADS_PER_DAY = { name: 'sample-uploads', points: 300, perSeconds: 24 * 3600 };
+
+export interface SampleDependencies extends MediaDependencies {
+  rateLimits: RateLimits;
+}
+
+export function registerSampleUploadRoutes(app: App, dependencies: SampleDependencies): void {
+  const { database, rateLimits } = dependencies;
+  const uploadLimit = rateLimits.shared(UPLOADS_PER_DAY);
 
   function uploadOf(userId: string, sampleId: string): Promise<Upload> {
     return database.asUser(userId, (tx) => requireUpload(tx, samplePath(userId, sampleId)));
@@ -33,6 +42,7 @@ export function registerSampleUploadRoutes(app: App, dependencies: MediaDependen
     },
     async (request) => {
       const { userId } = callerOf(request);
+      await uploadLimit.consume(userId);
       return { id: await database.asUser(userId, (tx) => beginSample(tx, userId, request.body)) };
     },
   );

@@ -13,9 +13,9 @@ import type { StorageSettings } from '../settings.ts';
 import { assertSafePath, StorageError, type Storage } from './storage.ts';
 
 /** Left alone, the SDK waits for ever on a bucket that has gone silent. */
-const TIMEOUTS_MS = { connectionTimeout: 5000, socketTimeout: 15_000 };
+const TIMEOUTS_MS = { connectionTimeout: 5000, socketTimeout: 30_000 };
 
-type S3Settings = Extract<StorageSettings, { kind: 's3' }>;
+export type S3Settings = Extract<StorageSettings, { kind: 's3' }>;
 
 export function createS3Storage({ bucket, region, endpoint, credentials }: S3Settings): Storage {
   const client = new S3Client({

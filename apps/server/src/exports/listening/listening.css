@@ -21,6 +21,14 @@ hgroup {
   gap: 4px;
 }
 
+h1 {
+  font-size: clamp(1.25rem, 7vw, 1.875rem);
+}
+
+.row > .button {
+  flex: auto;
+}
+
 audio {
   width: 100%;
 }
