@@ -11,7 +11,7 @@ import type { SongState } from '../songs/songCache.ts';
 import { thumbnailOf } from '../songs/thumbnail.ts';
 import { packContent, unpackContent } from './versionContent.ts';
 
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 500;
 
 type VersionRow = Omit<SavedVersion, 'createdAt'> & { createdAt: Date };
 

@@ -9,7 +9,7 @@ import type { SongState } from '../../songs/songCache.ts';
 import type { ClientProgress } from '../clientProgress.ts';
 
 /** A few bytes can delete a full track, and a few more undo that. Restoring any song fits. */
-export const MAX_APPLIED_CHANGES = 250_000;
+export const MAX_APPLIED_CHANGES = 120_000;
 /** Besides those of the latest request, which are all kept. */
 const MAX_OLDER_REFUSALS = 20;
 

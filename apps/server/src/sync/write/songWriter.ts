@@ -11,7 +11,7 @@ import type { Broadcaster } from '../live/broadcaster.ts';
 import { createGroupCommit } from './groupCommit.ts';
 import type { Plan } from './planWrite.ts';
 import { createQuickWrites } from './quickWrites.ts';
-import { createWriteLimits } from './writeLimits.ts';
+import { withWriteLimits } from './writeLimits.ts';
 import {
   writeUnderLock,
   type ClientRequest,
@@ -42,7 +42,7 @@ interface Waiting {
 
 export function createSongWriter(dependencies: WriterDependencies): SongWriter {
   const { database, logger, metrics, rateLimits, songCache, broadcaster } = dependencies;
-  const checkLimits = createWriteLimits(rateLimits);
+  const write = withWriteLimits(rateLimits, enqueue);
   const groupCommit = createGroupCommit(database.pool, logger);
   const quickWrites = createQuickWrites();
   // Requests wait here, not for a lock, so a busy song takes one connection and starves no other.
@@ -54,9 +54,7 @@ export function createSongWriter(dependencies: WriterDependencies): SongWriter {
     registers: [metrics],
   });
 
-  async function enqueue(request: WriteRequest): Promise<Plan> {
-    await checkLimits(request);
-
+  function enqueue(request: WriteRequest): Promise<Plan> {
     return new Promise((resolve, reject) => {
       const waiting = { request, resolve, reject };
       const queue = queues.get(request.songId);
@@ -114,12 +112,12 @@ export function createSongWriter(dependencies: WriterDependencies): SongWriter {
 
   return {
     async writeClientEdits(request) {
-      const { after, refused } = await enqueue(request);
+      const { after, refused } = await write(request);
       return { version: after.version, refused };
     },
 
     async writeEdit(request) {
-      const { after, logged, refused } = await enqueue({ ...request, clientId: null });
+      const { after, logged, refused } = await write({ ...request, clientId: null });
       const codes = refused.map(({ code }) => code);
 
       const reason = REFUSAL_CODES.find((code) => codes.includes(code));
