@@ -1,4 +1,5 @@
 import type { AppliedChange } from '@stepjam/core/song';
+import isEqual from 'fast-deep-equal';
 
 import type { PendingEdit } from './outbox.ts';
 import type { Effect } from './replica.ts';
@@ -8,11 +9,17 @@ import type { Conflict, DropReason } from './types.ts';
 export function findOverwrite(
   mine: PendingEdit,
   { changes, version }: Effect,
+  earlier: readonly Conflict[],
 ): Conflict | undefined {
   // An undo only ever replaces my own values.
   if (version === undefined || mine.undoes !== undefined) return undefined;
+  if (isEqual(changes, mine.predicted)) return undefined;
 
-  const seen = new Set(mine.predicted.flatMap(replacedValues));
+  // Where an earlier edit of mine was dropped, this one meets the value which that one had met.
+  const dropped = earlier.flatMap((conflict) =>
+    conflict.kind === 'dropped' ? conflict.changes : [],
+  );
+  const seen = new Set([...dropped, ...mine.predicted].flatMap(replacedValues));
   const overwrites = changes.filter((change) =>
     replacedValues(change).some((value) => !seen.has(value)),
   );

@@ -38,7 +38,7 @@ interface SenderDependencies {
 
 export function createSender(local: LocalSong, dependencies: SenderDependencies): Sender {
   const { http, catchUp, onConflicts, reportError } = dependencies;
-  const { outbox, replica, history } = local;
+  const { outbox, replica, history, store } = local;
   /** Edits up to here were in a request that was refused whole, and now go one at a time. */
   let suspectSeq = 0;
 
@@ -94,7 +94,7 @@ export function createSender(local: LocalSong, dependencies: SenderDependencies)
     for (const edit of outbox.removeThrough(lastSeq)) {
       const effect = replica.effectOf(edit.seq);
       const refusal = refused.find(({ seq }) => seq === edit.seq);
-      const overwrite = findOverwrite(edit, effect);
+      const overwrite = findOverwrite(edit, effect, [...store.getState().conflicts, ...conflicts]);
 
       if (refusal) conflicts.push(describeDrop(edit, effect.changes, refusal.code));
       if (refusal && effect.changes.length === 0) history.forget(edit.seq);
