@@ -1,0 +1,7 @@
+import { useSongState } from '../../studio/useSong.ts';
+import type { OpenSong } from '../../sync/types.ts';
+
+export function useRole(openSong: OpenSong): { isCreator: boolean; isParticipant: boolean } {
+  const role = useSongState(openSong, ({ details }) => details?.role);
+  return { isCreator: role === 'creator', isParticipant: role === 'creator' || role === 'editor' };
+}

@@ -1,0 +1,30 @@
+import type { SavedVersion } from '@stepjam/core/api/history';
+import { useTranslation } from 'react-i18next';
+
+import { joinFacts } from '../joinFacts.ts';
+import { useAuthorName } from '../useAuthorName.ts';
+
+export function useVersionText(version: SavedVersion): { title: string; facts: string } {
+  const { t, i18n } = useTranslation('activity');
+  const name = useAuthorName()(version.user);
+
+  const automaticTitle = t(
+    version.reason === 'before_restore' ? 'versions.beforeRestore' : 'versions.beforeEdits',
+    { name },
+  );
+  const savedAt = new Date(version.createdAt).toLocaleString(i18n.language, {
+    day: 'numeric',
+    month: 'short',
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+
+  return {
+    title: version.name ?? automaticTitle,
+    facts: joinFacts([
+      savedAt,
+      t('versions.notes', { count: version.noteCount }),
+      version.reason === 'named' && name,
+    ]),
+  };
+}
