@@ -22,19 +22,17 @@ The above copyright notice and this permission notice shall be included in all c
 THE SOFTWARE IS PROVIDED "AS IS", WITHOUT WARRANTY OF ANY KIND, EXPRESS OR IMPLIED, INCLUDING BUT NOT LIMITED TO THE WARRANTIES OF MERCHANTABILITY, FITNESS FOR A PARTICULAR PURPOSE AND NONINFRINGEMENT. IN NO EVENT SHALL THE AUTHORS OR COPYRIGHT HOLDERS BE LIABLE FOR ANY CLAIM, DAMAGES OR OTHER LIABILITY, WHETHER IN AN ACTION OF CONTRACT, TORT OR OTHERWISE, ARISING FROM, OUT OF OR IN CONNECTION WITH THE SOFTWARE OR THE USE OR OTHER DEALINGS IN THE SOFTWARE.`;
 
 const SOURCES: Omit<Credit, 'soundCount'>[] = [
-  { origin: 'stepjam', name: 'Stepjam', licence: null, url: null, notice: null },
+  { origin: 'stepjam', name: 'Stepjam', licence: null, notice: null },
   {
     origin: 'sonic-pi',
     name: 'Sonic Pi',
     licence: 'CC0-1.0',
-    url: 'https://sonic-pi.net',
     notice: SONIC_PI_NOTICE,
   },
   {
     origin: 'musescore',
     name: 'MuseScore General',
     licence: 'MIT',
-    url: 'https://musescore.org/en/handbook/3/soundfonts-and-sfz-files',
     notice: MUSESCORE_NOTICE,
   },
 ];

@@ -33,7 +33,6 @@ const creditSchema = z.object({
   name: z.string(),
   /** An SPDX identifier, or null for the sounds that Stepjam makes itself. */
   licence: z.string().nullable(),
-  url: z.url().nullable(),
   /** The makers and the terms, in the source's own language. */
   notice: z.string().nullable(),
   soundCount: z.int(),

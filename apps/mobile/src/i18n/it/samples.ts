@@ -1,3 +1,157 @@
 import type { samples as en } from '../en/samples.ts';
 
-export const samples: typeof en = {};
+export const samples: typeof en = {
+  used: '{{used}} su {{max}} usati',
+  seconds: '{{seconds, number}} s',
+  sources: { label: 'Raccolta', builtin: 'Inclusi', mine: 'I miei', community: 'Community' },
+  search: 'Cerca un suono',
+  shelves: {
+    kits: 'Kit',
+    all: 'Tutti',
+    kicks: 'Cassa',
+    snares: 'Rullante',
+    claps: 'Clap',
+    hats: 'Charleston',
+    cymbals: 'Piatti',
+    toms: 'Tom',
+    percussion: 'Percussioni',
+    bass: 'Basso',
+    keys: 'Tastiere',
+    guitar: 'Chitarra',
+    mallets: 'Mallet',
+    strings: 'Archi',
+    winds: 'Fiati',
+    leads: 'Lead',
+    pads: 'Pad',
+    vocals: 'Voci',
+    effects: 'Effetti',
+  },
+  row: {
+    shared: 'Condiviso',
+    play: 'Riproduce il suono',
+    stop: 'Ferma il suono',
+    options: 'Opzioni per {{name}}',
+  },
+  empty: {
+    search: {
+      title: 'Nessun suono trovato',
+      message: 'Prova con meno parole o con un’altra categoria.',
+    },
+    mine: {
+      title: 'Porta i tuoi suoni',
+      message:
+        'Carica un WAV e usalo in qualsiasi brano. Finisce nella Community solo se lo condividi.',
+    },
+    community: {
+      title: 'Ancora nessun campione',
+      message: 'Condividi uno dei tuoi campioni e tutti potranno usarlo.',
+    },
+  },
+  picker: {
+    add: { drum: 'Aggiungi batteria', instrument: 'Aggiungi strumento' },
+    swap: 'Cambia suono',
+    choose: 'Tocca un suono per sentirlo',
+    use: 'Usa {{name}}',
+    onlyYou: 'Finché non lo usi, lo senti solo tu.',
+    playLoop: 'Provalo nel loop',
+    stopLoop: 'Ferma il loop',
+    addKit: 'Aggiungi il kit {{name}}',
+    noRoom: 'Nel brano non c’è posto per tutte le sue tracce.',
+  },
+  menu: {
+    edit: 'Rinomina o modifica',
+    share: 'Condividi con la Community',
+    unshare: 'Non condividere più',
+    keepsPlaying: 'I brani che lo usano già continuano a suonare uguali.',
+    delete: 'Elimina il campione',
+    deleteTitle: 'Eliminare {{name}}?',
+  },
+  form: {
+    name: 'Nome',
+    nameInvalid: 'Scegli un nome di massimo {{max}} caratteri.',
+    category: 'Categoria',
+    pitched: 'Suona una nota',
+    pitchedDetail: 'Indica quale e resterà intonato con gli altri strumenti.',
+    pitch: 'Nota registrata',
+    sharedDetail: 'Chiunque potrà usarlo nei suoi brani. Condividilo solo se ne hai i diritti.',
+  },
+  edit: { title: 'Modifica campione', gone: 'Questo campione è stato eliminato' },
+  upload: {
+    open: 'Carica',
+    title: 'Carica un campione',
+    full: 'Non c’è posto per un altro campione. Eliminane prima uno dei tuoi.',
+    intro: 'Scegli un file WAV',
+    rules: '16 o 24 bit, mono o stereo, a 44,1 o 48 kHz. Fino a 30 secondi e 10 MB.',
+    choose: 'Scegli un file',
+    chooseAnother: 'Scegli un altro file',
+    format: '{{bitDepth}} bit · {{kilohertz, number}} kHz',
+    mono: 'Mono',
+    stereo: 'Stereo',
+    submit: 'Carica il campione',
+    progress: 'Caricamento',
+    pause: 'Pausa',
+    resume: 'Riprendi il caricamento',
+    done: '{{name}} è pronto da usare',
+    interrupted: '{{name}} non è stato caricato. Scegli di nuovo il file per continuare.',
+  },
+  refusals: {
+    not_wav: { title: 'Solo WAV', message: 'Questo non è un file WAV. Esporta il suono in WAV.' },
+    other_format: {
+      title: 'Solo WAV',
+      message: 'Questo file è in formato {{fileType}}. Esportalo in WAV.',
+    },
+    compressed: {
+      title: 'Solo WAV non compressi',
+      message: 'Questo WAV è compresso con {{codec}}. Esportalo in PCM a 16 o 24 bit.',
+    },
+    float: {
+      title: 'Solo 16 o 24 bit',
+      message: 'Questo WAV è a {{bitDepth}} bit float. Esportalo in PCM a 16 o 24 bit.',
+    },
+    bits: {
+      title: 'Solo 16 o 24 bit',
+      message: 'Questo WAV è a {{bitDepth}} bit. Esportalo in PCM a 16 o 24 bit.',
+    },
+    rate: {
+      title: 'Solo 44,1 o 48 kHz',
+      message: 'Questo WAV è a {{sampleRateHz, number}} Hz. Esportalo a 44.100 o 48.000 Hz.',
+    },
+    channels: {
+      title: 'Solo mono o stereo',
+      message: 'Questo WAV ha {{channelCount}} canali. Riducili a uno o due.',
+    },
+    too_long: {
+      title: 'Troppo lungo',
+      message: 'Questo WAV dura {{seconds, number}} secondi. Taglialo a 30 o meno.',
+    },
+    too_big: {
+      title: 'Troppo grande',
+      message: 'Questo file pesa {{megabytes, number}} MB e il limite è 10 MB.',
+    },
+    empty: {
+      title: 'Nessun audio',
+      message: 'Questo file non contiene alcun suono. Esportalo di nuovo.',
+    },
+    damaged: {
+      title: 'File danneggiato',
+      message: 'Questo WAV non indica il formato del suo audio. Esportalo di nuovo.',
+    },
+    unreadable: {
+      title: 'Impossibile aprire il file',
+      message: 'Se è nel cloud, scaricalo prima su questo telefono.',
+    },
+  },
+  credits: {
+    title: 'Crediti',
+    intro: 'Puoi usare liberamente i suoni inclusi nella tua musica. Ecco da dove vengono.',
+    sounds_one: '{{count}} suono',
+    sounds_other: '{{count}} suoni',
+    licence: 'Licenza {{licence}}',
+    origins: {
+      stepjam: 'Drum machine, 808, synth e riser, sintetizzati per questa app.',
+      'sonic-pi': 'Batterie, percussioni, bassi ed effetti registrati.',
+      musescore:
+        'Pianoforti, organi, chitarre, archi, fiati e batterie acustiche. Le esportazioni che li usano li citano in automatico.',
+    },
+  },
+};

@@ -1,0 +1,148 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  SAMPLE_CATEGORIES,
+  sampleDetailsSchema,
+  type SampleDetails,
+} from '@stepjam/core/api/samples';
+import { MAX_SAMPLE_NAME_LENGTH } from '@stepjam/core/samples';
+import { RANGES } from '@stepjam/core/song';
+import { useSelector } from '@tanstack/react-form';
+import type { ResultAsync } from 'neverthrow';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useNoteNames } from '../../i18n/useNoteNames.ts';
+import { useAppForm } from '../../ui/form/useAppForm.ts';
+import { useDiscardPrompt } from '../../ui/form/useDiscardPrompt.ts';
+import { ListRow } from '../../ui/ListRow.tsx';
+import { usePrompts } from '../../ui/prompts/PromptHost.tsx';
+import { RowGroup } from '../../ui/RowGroup.tsx';
+import { ScrollBody } from '../../ui/ScrollBody.tsx';
+import { SliderField } from '../../ui/SliderField.tsx';
+import { Text } from '../../ui/Text.tsx';
+import { space } from '../../ui/theme.ts';
+import { SwitchRow } from './SwitchRow.tsx';
+
+const MIDDLE_C = 60;
+
+interface Props {
+  details: SampleDetails;
+  /** Shown above the fields. */
+  heading?: ReactNode;
+  /** Shown above the button: progress, or what went wrong. */
+  status: ReactNode;
+  submitLabel: string;
+  /** The screen closes when this succeeds. */
+  onSubmit: (details: SampleDetails) => ResultAsync<unknown, unknown>;
+}
+
+export function SampleForm({ details, heading, status, submitLabel, onSubmit }: Props): ReactNode {
+  const { t } = useTranslation('samples');
+  const navigation = useNavigation();
+  const { pitchName } = useNoteNames();
+  const { openMenu } = usePrompts();
+  const [isSaved, setIsSaved] = useState(false);
+
+  const form = useAppForm({
+    defaultValues: details,
+    onSubmit: async ({ value }) => setIsSaved((await onSubmit(value)).isOk()),
+  });
+  const isChanged = useSelector(form.store, ({ isDefaultValue }) => !isDefaultValue);
+
+  // Leaves from an effect, by which time the prompt has stood down.
+  useDiscardPrompt(isChanged && !isSaved);
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  function chooseCategory(): void {
+    const items = SAMPLE_CATEGORIES.map((category) => ({
+      label: t(`shelves.${category}`),
+      checked: category === form.getFieldValue('category'),
+      onPress: () => form.setFieldValue('category', category),
+    }));
+    openMenu({ title: t('form.category'), items });
+  }
+
+  return (
+    <>
+      <ScrollBody>
+        {heading}
+        <form.AppField name="name" validators={{ onChange: sampleDetailsSchema.shape.name }}>
+          {(field) => (
+            <field.TextField
+              label={t('form.name')}
+              invalidText={t('form.nameInvalid', { max: MAX_SAMPLE_NAME_LENGTH })}
+              autoCapitalize="words"
+              maxLength={MAX_SAMPLE_NAME_LENGTH}
+              returnKeyType="done"
+            />
+          )}
+        </form.AppField>
+
+        <RowGroup>
+          <form.Field name="category">
+            {({ state }) => (
+              <ListRow
+                chevron
+                title={t('form.category')}
+                trailing={<Text color="quiet">{t(`shelves.${state.value}`)}</Text>}
+                onPress={chooseCategory}
+              />
+            )}
+          </form.Field>
+
+          <form.Field name="basePitch">
+            {({ state, handleChange }) => (
+              <>
+                <SwitchRow
+                  label={t('form.pitched')}
+                  detail={t('form.pitchedDetail')}
+                  value={state.value !== null}
+                  onChange={(isPitched) =>
+                    handleChange(isPitched ? (details.basePitch ?? MIDDLE_C) : null)
+                  }
+                />
+                {state.value !== null && (
+                  <View style={styles.pitch}>
+                    <SliderField
+                      label={t('form.pitch')}
+                      value={state.value}
+                      range={RANGES.pitch}
+                      format={pitchName}
+                      onChange={handleChange}
+                    />
+                  </View>
+                )}
+              </>
+            )}
+          </form.Field>
+
+          <form.Field name="shared">
+            {({ state, handleChange }) => (
+              <SwitchRow
+                label={t('menu.share')}
+                detail={t('form.sharedDetail')}
+                value={state.value}
+                onChange={handleChange}
+              />
+            )}
+          </form.Field>
+        </RowGroup>
+      </ScrollBody>
+
+      <View style={styles.footer}>
+        {status}
+        <form.AppForm>
+          <form.SubmitButton label={submitLabel} testID="save-sample" />
+        </form.AppForm>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pitch: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

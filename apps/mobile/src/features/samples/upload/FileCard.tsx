@@ -1,0 +1,46 @@
+import { durationMsOf } from '@stepjam/core/samples';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '../../../ui/IconButton.tsx';
+import { ListRow } from '../../../ui/ListRow.tsx';
+import { RowGroup } from '../../../ui/RowGroup.tsx';
+import { formatDuration } from '../formatDuration.ts';
+import type { PickedWav } from './pickWav.ts';
+
+interface Props {
+  wav: PickedWav;
+  isLocked: boolean;
+  onChooseAnother: () => void;
+}
+
+export function FileCard({ wav: { fileName, pcm }, isLocked, onChooseAnother }: Props): ReactNode {
+  const { t } = useTranslation('samples');
+
+  const facts = [
+    formatDuration(t, durationMsOf(pcm)),
+    t(pcm.channelCount === 1 ? 'upload.mono' : 'upload.stereo'),
+    t('upload.format', { bitDepth: pcm.bitDepth, kilohertz: pcm.sampleRateHz / 1000 }),
+  ];
+
+  return (
+    <RowGroup>
+      <ListRow
+        icon={AudioLines}
+        title={fileName}
+        subtitle={facts.join(' · ')}
+        actions={
+          <IconButton
+            icon={FolderOpen}
+            color="quiet"
+            label={t('upload.chooseAnother')}
+            disabled={isLocked}
+            onPress={onChooseAnother}
+          />
+        }
+      />
+    </RowGroup>
+  );
+}
