@@ -44,6 +44,7 @@ export function launchApp({ signedInAs, link, services: overrides }: Launch = {}
       shareLink: jest.fn().mockResolvedValue(undefined),
       copyText: jest.fn().mockResolvedValue(undefined),
     },
+    pickFile: () => Promise.resolve(null),
     keepAwake: jest.fn(() => () => {}),
     reportError: jest.fn(),
     audioEngine: createAudioEngine(node.webAudio),

@@ -7,6 +7,7 @@ import { audioFocus } from './audioFocus.ts';
 import { keyValueStore } from './keyValueStore.ts';
 import { links } from './links.ts';
 import { openSocket } from './openSocket.ts';
+import { pickFile } from './pickFile.ts';
 
 /** `?server=` points the preview at another server than the one that it was built for. */
 const serverUrl =
@@ -31,6 +32,7 @@ export const services: Services = {
     shareLink: ({ url, title }) => Promise.resolve(void prompt(title, url)),
     copyText: (text) => navigator.clipboard.writeText(text),
   },
+  pickFile,
   keepAwake: () => () => {},
   reportError: console.error,
   audioEngine,

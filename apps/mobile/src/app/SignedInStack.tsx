@@ -11,6 +11,10 @@ import { AcceptInvitationScreen } from '../features/invite/AcceptInvitationScree
 import { InviteScreen } from '../features/invite/InviteScreen.tsx';
 import { JoinWithCodeScreen } from '../features/invite/JoinWithCodeScreen.tsx';
 import { NewSongScreen } from '../features/new-song/NewSongScreen.tsx';
+import { CreditsScreen } from '../features/samples/CreditsScreen.tsx';
+import { EditSampleScreen } from '../features/samples/EditSampleScreen.tsx';
+import { SamplePickerScreen } from '../features/samples/SamplePickerScreen.tsx';
+import { UploadSampleScreen } from '../features/samples/UploadSampleScreen.tsx';
 import { SongSettingsScreen } from '../features/song-settings/SongSettingsScreen.tsx';
 import { PlayerEffects } from '../studio/PlayerEffects.tsx';
 import { SyncToasts } from '../studio/SyncToasts.tsx';
@@ -52,9 +56,13 @@ export function SignedInStack(): ReactNode {
       <Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
       <Stack.Screen name="JoinWithCode" component={JoinWithCodeScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="Credits" component={CreditsScreen} />
 
       <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
         <Stack.Screen name="NewSong" component={NewSongScreen} />
+        <Stack.Screen name="SamplePicker" component={SamplePickerScreen} />
+        <Stack.Screen name="UploadSample" component={UploadSampleScreen} />
+        <Stack.Screen name="EditSample" component={EditSampleScreen} />
       </Stack.Group>
 
       <Stack.Group screenOptions={FORM_SHEET}>

@@ -3,10 +3,12 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import Music from 'lucide-react-native/icons/music';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SampleLibraryScreen } from '../features/samples/SampleLibraryScreen.tsx';
 import { SongsScreen } from '../features/songs/SongsScreen.tsx';
 import type { TabRoutes } from '../navigation/routes.ts';
 import { colors, size, typography } from '../ui/theme.ts';
@@ -31,6 +33,11 @@ export function Tabs(): ReactNode {
         name="Songs"
         component={SongsScreen}
         options={tab(t('tabs.songs'), Music, 'tab-songs')}
+      />
+      <Tab.Screen
+        name="Samples"
+        component={SampleLibraryScreen}
+        options={tab(t('tabs.samples'), AudioWaveform, 'tab-samples')}
       />
     </Tab.Navigator>
   );

@@ -14,6 +14,7 @@ import { keepAwake } from './keepAwake.ts';
 import { links } from './links.ts';
 import { reportError } from './monitoring.ts';
 import { openSocket } from './openSocket.ts';
+import { pickFile } from './pickFile.ts';
 import { sharing } from './sharing.ts';
 
 export function createServices(serverUrl: string): Services {
@@ -29,6 +30,7 @@ export function createServices(serverUrl: string): Services {
     links,
     haptics,
     sharing,
+    pickFile,
     keepAwake,
     reportError,
     audioEngine: createAudioEngine(),

@@ -1,6 +1,7 @@
 import type { Fetch } from '../api/http.ts';
 import type { AudioPorts } from '../audio/ports.ts';
 import type { SyncPorts } from '../sync/ports.ts';
+import type { PickFile } from './pickFile.ts';
 
 export interface SecureStore {
   getItem(key: string): string | null;
@@ -38,6 +39,7 @@ export interface Services extends SyncPorts, AudioPorts {
   languageTags: readonly string[];
   haptics: Haptics;
   sharing: Sharing;
+  pickFile: PickFile;
   /** Keeps the screen on until the returned function is called. */
   keepAwake: () => () => void;
   reportError: (error: unknown) => void;

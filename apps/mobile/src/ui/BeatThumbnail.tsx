@@ -19,7 +19,7 @@ export interface ThumbnailTrack {
 
 interface Props {
   tracks: readonly ThumbnailTrack[];
-  width: number;
+  width: number | '100%';
   height: number;
 }
 
