@@ -26,7 +26,12 @@ export function AccountProvider({
 
   // The name or the language may have been changed on another phone.
   useEffect(() => {
-    void getAccount(account.http).map(session.updateUser);
+    const before = session.store.getState();
+
+    void getAccount(account.http).map((user) => {
+      // A slow reply must not undo a change that was made here in the meantime.
+      if (session.store.getState() === before) session.updateUser(user);
+    });
   }, [account, session]);
 
   return (

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { signInWithPassword, tap } from '../../test/actions.ts';
 import { createPerson } from '../../test/person.ts';
@@ -55,12 +55,14 @@ describe('a crash', () => {
     phone.goOffline();
     await tap('Increase Tempo');
 
-    jest.spyOn(console, 'error').mockImplementationOnce(() => {});
-    jest.spyOn(phone.keyValueStore, 'getItemSync').mockImplementationOnce(() => {
+    const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const storage = jest.spyOn(phone.keyValueStore, 'getAllKeysSync').mockImplementation(() => {
       throw fault;
     });
     phone.openLink(songLink(other.id));
     await screen.findByText('Stepjam skipped a beat');
+    storage.mockRestore();
+    log.mockRestore();
 
     return { creator, song, phone };
   }
@@ -79,4 +81,15 @@ describe('a crash', () => {
 
     await waitFor(async () => expect(await creator.readSong(song.id)).toMatchObject({ bpm: 121 }));
   });
+});
+
+test("Android's back button closes a sheet, and stays on the screen", async () => {
+  launchApp({ signedInAs: await createPerson('Creator') });
+  await tap('Account');
+  await tap('Delete account');
+
+  fireEvent(await screen.findByText('Delete your account?'), 'requestClose');
+
+  expect(screen.queryByText('Delete your account?')).not.toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Account' })).toBeOnTheScreen();
 });

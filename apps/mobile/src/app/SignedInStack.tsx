@@ -43,6 +43,11 @@ export function SignedInStack(): ReactNode {
   return (
     <AppNavigator canOpenSongs effects={effects}>
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen
+        name="NewSong"
+        component={NewSongScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
       {/* A painted stroke must never become the swipe back. */}
       <Stack.Screen
         name="SongEditor"
@@ -59,7 +64,6 @@ export function SignedInStack(): ReactNode {
       <Stack.Screen name="Credits" component={CreditsScreen} />
 
       <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
-        <Stack.Screen name="NewSong" component={NewSongScreen} />
         <Stack.Screen name="SamplePicker" component={SamplePickerScreen} />
         <Stack.Screen name="UploadSample" component={UploadSampleScreen} />
         <Stack.Screen name="EditSample" component={EditSampleScreen} />

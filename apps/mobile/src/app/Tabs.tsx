@@ -21,7 +21,6 @@ const BAR: BottomTabNavigationOptions = {
   tabBarInactiveTintColor: colors.quiet,
   tabBarIconStyle: { height: size.icon },
   tabBarLabelStyle: typography.caption,
-  tabBarStyle: { borderTopWidth: 0 },
 };
 
 export function Tabs(): ReactNode {

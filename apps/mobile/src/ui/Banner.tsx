@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Action } from './action.ts';
+import { AlertText } from './AlertText.tsx';
 import { Button } from './Button.tsx';
-import { Text } from './Text.tsx';
 import { colors, radius, space } from './theme.ts';
 
 const TONES = {
@@ -32,9 +32,7 @@ export function Banner({ message, tone = 'info', action, style, testID }: Props)
   return (
     <View testID={testID} style={[styles.banner, style]}>
       <Icon color={color} size={18} />
-      <Text role="alert" aria-live="polite" variant="detail" style={styles.message}>
-        {message}
-      </Text>
+      <AlertText style={styles.message}>{message}</AlertText>
       {action && <Button variant="link" compact {...action} />}
     </View>
   );

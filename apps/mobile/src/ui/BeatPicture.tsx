@@ -10,20 +10,13 @@ const ROWS = [
 ];
 
 /** The app's emblem: eight steps of a beat. */
-export function BeatPicture({ cellSize }: { cellSize: number }): ReactNode {
+export function BeatPicture({ maxWidth }: { maxWidth?: number }): ReactNode {
   return (
-    <View aria-hidden style={styles.rows}>
+    <View aria-hidden style={[styles.rows, { maxWidth }]}>
       {ROWS.map(({ color, steps }) => (
         <View key={color} style={styles.row}>
           {[...steps].map((mark, step) => (
-            <View
-              key={step}
-              style={[
-                styles.cell,
-                { width: cellSize, height: cellSize },
-                mark === 'x' && { backgroundColor: color },
-              ]}
-            />
+            <View key={step} style={[styles.cell, mark === 'x' && { backgroundColor: color }]} />
           ))}
         </View>
       ))}
@@ -32,7 +25,7 @@ export function BeatPicture({ cellSize }: { cellSize: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  rows: { gap: space.xs },
+  rows: { width: '100%', gap: space.xs },
   row: { flexDirection: 'row', gap: space.xs },
-  cell: { borderRadius: radius.sm, backgroundColor: colors.raised },
+  cell: { flex: 1, aspectRatio: 1, borderRadius: radius.sm, backgroundColor: colors.raised },
 });

@@ -8,7 +8,7 @@ const MAX_ROWS = 6;
 const STEP_WIDTH = 5;
 const ROW_HEIGHT = 8;
 const STEPS = Array.from({ length: STEPS_PER_MEASURE }, (_, step) => step);
-const BLANK_ROW = { color: colors.ground, steps: 2 ** STEPS_PER_MEASURE - 1 };
+const BLANK_ROW = { color: colors.line, steps: 2 ** STEPS_PER_MEASURE - 1 };
 
 export interface ThumbnailTrack {
   kind: SamplerKind;

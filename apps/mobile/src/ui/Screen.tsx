@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { type Edge, SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, size } from './theme.ts';
-
-const EDGES_ABOVE_A_BAR: Edge[] = ['top', 'left', 'right'];
 
 interface Props {
   children: ReactNode;
@@ -17,20 +15,26 @@ interface Props {
 
 /** The ground of a screen: inside the safe areas, and above the keyboard. */
 export function Screen({ children, aboveTabBar = false, wide = false, testID }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: aboveTabBar ? 0 : insets.bottom,
+  };
+
   return (
     // Android draws edge to edge, so it needs the padding as much as iOS does.
     <KeyboardAvoidingView behavior="padding" style={styles.ground}>
-      <SafeAreaView edges={aboveTabBar ? EDGES_ABOVE_A_BAR : undefined} style={styles.fill}>
-        <View testID={testID} style={[styles.fill, !wide && styles.column]}>
-          {children}
-        </View>
-      </SafeAreaView>
+      <View testID={testID} style={[styles.content, safeArea, !wide && styles.column]}>
+        {children}
+      </View>
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   ground: { flex: 1, backgroundColor: colors.ground },
-  fill: { flex: 1 },
+  content: { flex: 1 },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
 });

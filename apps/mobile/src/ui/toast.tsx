@@ -20,6 +20,7 @@ export function showToast(message: string, { tone = 'info', action }: ToastOptio
     // A repeated message renews its toast instead of stacking another.
     id: message,
     duration: action || tone === 'error' ? READ_AND_ACT_MS : GLANCE_MS,
+    onPress: () => toast.dismiss(message),
     action: action && {
       label: action.label,
       onClick: () => {
@@ -46,7 +47,14 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  toast: { padding: space.md, borderRadius: radius.lg, backgroundColor: colors.line },
+  toast: {
+    padding: space.md,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.faint,
+    backgroundColor: colors.line,
+    boxShadow: `0 0 16px 12px ${colors.ground}`,
+  },
   title: { ...typography.label, lineHeight: 20, color: colors.text },
   action: {
     minHeight: size.touch,

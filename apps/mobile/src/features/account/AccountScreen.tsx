@@ -1,3 +1,4 @@
+import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import { type ReactNode, useState } from 'react';
@@ -6,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DisplayNameForm } from '../../account/DisplayNameForm.tsx';
 import { useAccount } from '../../account/useAccount.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Header } from '../../ui/Header.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
@@ -21,7 +23,7 @@ import { LanguageRow } from './LanguageRow.tsx';
 import { PasswordForm } from './PasswordForm.tsx';
 import { SignOutRows } from './SignOutRows.tsx';
 
-export function AccountScreen(): ReactNode {
+export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactNode {
   const { t } = useTranslation(['account', 'common']);
   const { user } = useAccount();
   const [sheet, setSheet] = useState<'name' | 'password' | null>(null);
@@ -58,6 +60,14 @@ export function AccountScreen(): ReactNode {
             onPress={() => setSheet('password')}
           />
           <LanguageRow />
+        </RowGroup>
+        <RowGroup>
+          <ListRow
+            chevron
+            icon={AudioWaveform}
+            title={t('credits')}
+            onPress={() => navigation.navigate('Credits')}
+          />
         </RowGroup>
         <RowGroup>
           <SignOutRows />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -13,22 +13,22 @@ import { Text } from '../../ui/Text.tsx';
 import { space } from '../../ui/theme.ts';
 import { SignInForm } from './SignInForm.tsx';
 
-/** On a shorter screen, the picture would push the form's button out of sight. */
+/** On a small phone, or over the keyboard, the picture gives way to the form. */
 const MIN_HEIGHT_FOR_PICTURE = 700;
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation('signIn');
-  const { height } = useWindowDimensions();
+  const [height, setHeight] = useState(useWindowDimensions().height);
   const { expiredEmail } = useSessionState();
   const { destination } = useStore(usePendingLinks().store);
 
   return (
     <Screen testID="sign-in">
-      <ScrollBody>
+      <ScrollBody onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
         <View style={styles.welcome}>
           {height >= MIN_HEIGHT_FOR_PICTURE && (
             <View style={styles.picture}>
-              <BeatPicture cellSize={32} />
+              <BeatPicture />
             </View>
           )}
           <Text role="heading" variant="display">

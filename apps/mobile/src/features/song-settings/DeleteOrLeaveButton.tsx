@@ -30,13 +30,12 @@ export function DeleteOrLeaveButton({
   const takesPart = useParticipants(songId).data?.some(({ userId }) => userId === user.id);
   const way = isCreator ? 'delete' : 'leave';
 
-  const part = useMutation({
+  const departure = useMutation({
     mutationFn: () =>
       orThrow(isCreator ? deleteSong(http, songId) : removeParticipant(http, songId, user.id)),
     onError: useFailureToast(),
+    onSuccess: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Songs' })),
   });
-  // Unlike the mutation's own, this callback is dropped if losing the song has closed this screen.
-  const returnToSongs = { onSuccess: () => navigation.dispatch(StackActions.popToTop()) };
 
   if (!isCreator && !takesPart) return null;
 
@@ -45,7 +44,7 @@ export function DeleteOrLeaveButton({
       variant="danger"
       icon={isCreator ? Trash : LogOut}
       label={t(`${way}.label`)}
-      busy={part.isPending}
+      busy={departure.isPending}
       style={styles.button}
       onPress={() =>
         confirm({
@@ -53,7 +52,7 @@ export function DeleteOrLeaveButton({
           message: t(`${way}.message`),
           confirmLabel: t(`${way}.confirm`),
           destructive: true,
-          onConfirm: () => part.mutate(undefined, returnToSongs),
+          onConfirm: departure.mutate,
         })
       }
     />

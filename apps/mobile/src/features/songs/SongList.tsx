@@ -57,7 +57,7 @@ export function SongList({ songs, onRefresh }: Props): ReactNode {
       )}
       ListEmptyComponent={
         <EmptyState
-          picture={<BeatPicture cellSize={22} />}
+          picture={<BeatPicture maxWidth={204} />}
           title={t('empty.title')}
           message={t('empty.message')}
           action={{

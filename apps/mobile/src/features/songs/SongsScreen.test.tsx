@@ -21,7 +21,7 @@ async function restartOffline() {
 
   phone.goOffline();
   phone.restart();
-  await screen.findByText(/You’re offline/);
+  await screen.findByText(/^Offline/);
 
   return phone;
 }
@@ -74,7 +74,7 @@ test('the offline banner leaves when the network returns', async () => {
 
   phone.goOnline();
 
-  await waitFor(() => expect(screen.queryByText(/You’re offline/)).not.toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryByText(/^Offline/)).not.toBeOnTheScreen());
 });
 
 test('offline with no stored list, it offers a retry', async () => {

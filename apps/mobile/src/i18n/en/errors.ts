@@ -1,3 +1,6 @@
+import { MAX_PENDING_INVITATIONS } from '@stepjam/core/api/invitations';
+import { MAX_SAMPLES_PER_USER } from '@stepjam/core/samples';
+
 import type { ApiFailure } from '../../api/failure.ts';
 
 export const errors = {
@@ -27,13 +30,13 @@ export const errors = {
   cannot_invite_self: 'That is your own address.',
   already_participant: 'That person is already in this song.',
   already_invited: 'That address already has an invitation. Revoke it to send a new one.',
-  too_many_invitations: 'A song can have 20 pending invitations. Revoke one first.',
+  too_many_invitations: `A song can have ${MAX_PENDING_INVITATIONS} pending invitations. Revoke one first.`,
   invitation_not_found: 'We don’t know this invitation. Check the link or the code.',
   invitation_used: 'This invitation was already used. Ask for a new one.',
   invitation_revoked: 'This invitation was withdrawn.',
   invitation_expired: 'This invitation has expired. Ask for a new one.',
 
-  sample_limit: '30 of 30 used. Delete an upload to make room.',
+  sample_limit: `${MAX_SAMPLES_PER_USER} of ${MAX_SAMPLES_PER_USER} used. Delete an upload to make room.`,
   invalid_wav: 'That WAV file can’t be used.',
   wrong_offset: 'The upload lost its place. Try again.',
   too_many_uploads: 'Too many uploads are unfinished. Try again tomorrow.',

@@ -7,7 +7,7 @@ export const songs = {
   participants_other: '{{count}} participants',
   unseenEdits: 'new edits',
   pending: 'Pending sync',
-  offline: 'You’re offline. Songs you have opened before still work.',
+  offline: 'Offline. Songs you have opened still work.',
   empty: {
     title: 'No songs yet',
     message: 'Pick a kit, draw a beat, then invite a friend to add the bass.',

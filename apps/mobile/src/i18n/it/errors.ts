@@ -1,3 +1,6 @@
+import { MAX_PENDING_INVITATIONS } from '@stepjam/core/api/invitations';
+import { MAX_SAMPLES_PER_USER } from '@stepjam/core/samples';
+
 import type { errors as en } from '../en/errors.ts';
 
 export const errors: typeof en = {
@@ -27,13 +30,13 @@ export const errors: typeof en = {
   cannot_invite_self: 'Questo è il tuo indirizzo.',
   already_participant: 'Questa persona partecipa già al brano.',
   already_invited: 'Questo indirizzo ha già un invito. Revocalo per inviarne uno nuovo.',
-  too_many_invitations: 'Un brano può avere 20 inviti in attesa. Prima revocane uno.',
+  too_many_invitations: `Un brano può avere ${MAX_PENDING_INVITATIONS} inviti in attesa. Prima revocane uno.`,
   invitation_not_found: 'Non troviamo questo invito. Controlla il link o il codice.',
   invitation_used: 'Questo invito è già stato usato. Chiedine uno nuovo.',
   invitation_revoked: 'Questo invito è stato revocato.',
   invitation_expired: 'Questo invito è scaduto. Chiedine uno nuovo.',
 
-  sample_limit: '30 su 30 usati. Elimina un campione per fare spazio.',
+  sample_limit: `${MAX_SAMPLES_PER_USER} su ${MAX_SAMPLES_PER_USER} usati. Elimina un campione per fare spazio.`,
   invalid_wav: 'Questo file WAV non è utilizzabile.',
   wrong_offset: 'Il caricamento ha perso il segno. Riprova.',
   too_many_uploads: 'Troppi caricamenti non completati. Riprova domani.',

@@ -9,7 +9,7 @@ export const songs: typeof en = {
   participants_other: '{{count}} partecipanti',
   unseenEdits: 'nuove modifiche',
   pending: 'Da sincronizzare',
-  offline: 'Sei offline. I brani già aperti funzionano comunque.',
+  offline: 'Offline. Puoi usare i brani già aperti.',
   empty: {
     title: 'Ancora nessun brano',
     message: 'Scegli un kit, disegna un beat, poi invita qualcuno ad aggiungere il basso.',

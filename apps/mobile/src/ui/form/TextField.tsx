@@ -2,6 +2,7 @@ import { useSelector } from '@tanstack/react-form';
 import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { AlertText } from '../AlertText.tsx';
 import { Text } from '../Text.tsx';
 import { colors, radius, space, typography } from '../theme.ts';
 import { useFieldContext } from './contexts.ts';
@@ -55,11 +56,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {showsError && (
-        <Text role="alert" aria-live="polite" variant="detail" color="danger">
-          {invalidText}
-        </Text>
-      )}
+      {showsError && <AlertText color="danger">{invalidText}</AlertText>}
       {!showsError && hint !== undefined && (
         <Text variant="detail" color="quiet">
           {hint}
