@@ -7,23 +7,23 @@ import { SONG_LIST_KEY } from '../account/queryKeys.ts';
 import { useAccount } from '../account/useAccount.ts';
 import { remixSong } from '../api/history.ts';
 import { orThrow } from '../api/orThrow.ts';
-import { useFailureMessage } from '../i18n/useFailureMessage.ts';
 import { showToast } from '../ui/toast.tsx';
+import { useFailureToast } from '../ui/useFailureToast.ts';
 
-/** `mutate(songId)` copies a song into a new private one, and opens that. */
-export function useRemix(): UseMutationResult<SongReply, Error, string> {
+/** `mutate(songId)` copies a song, or a saved version of it, into a new private one, and opens that. */
+export function useRemix(versionId?: string): UseMutationResult<SongReply, Error, string> {
   const { t } = useTranslation('editor');
   const navigation = useNavigation();
-  const messageOf = useFailureMessage();
+  const showFailure = useFailureToast();
   const { http, queryClient } = useAccount();
 
-  return useMutation({
-    mutationFn: (songId) => orThrow(remixSong(http, songId)),
+  return useMutation<SongReply, Error, string>({
+    mutationFn: (songId) => orThrow(remixSong(http, songId, { versionId })),
     onSuccess: ({ id }) => {
       void queryClient.invalidateQueries({ queryKey: SONG_LIST_KEY });
       showToast(t('remixed'), { tone: 'success' });
-      navigation.navigate('SongEditor', { songId: id });
+      navigation.navigate('SongEditor', { songId: id }, { pop: true });
     },
-    onError: (error) => showToast(messageOf(error), { tone: 'error' }),
+    onError: showFailure,
   });
 }

@@ -47,6 +47,7 @@ export const patterns = {
   },
   track: {
     showAll: 'All tracks',
+    openRoll: 'Open the piano roll',
     listenAlone: 'Listen alone',
     editSound: 'Edit sound',
     menu: 'Track actions',

@@ -49,6 +49,7 @@ export const patterns: typeof en = {
   },
   track: {
     showAll: 'Tutte le tracce',
+    openRoll: 'Apri il piano roll',
     listenAlone: 'Ascolta da sola',
     editSound: 'Modifica il suono',
     menu: 'Azioni sulla traccia',

@@ -1,7 +1,7 @@
 import type { Presence } from '@stepjam/core/api/socket';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { EditorTab } from '../../../navigation/routes.ts';
 import { useSongState } from '../../../studio/useSong.ts';
@@ -12,8 +12,9 @@ import { size } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
 import { useEditor } from '../useEditor.ts';
 
-/** Any more would leave a small phone no room for the title. */
-const MAX_AVATARS = 2;
+const PERSON_WIDTH = 38;
+/** The header's buttons and the start of its title come first. */
+const RESERVED_WIDTH = 240;
 
 /** Who else has the song open. A tap on a person goes to where they are working. */
 export function OnlinePeople(): ReactNode {
@@ -21,6 +22,9 @@ export function OnlinePeople(): ReactNode {
   const { openMenu } = usePrompts();
   const { openSong, select } = useEditor();
   const others = useSongState(openSong, (state) => state.others);
+
+  const places = Math.floor((useWindowDimensions().width - RESERVED_WIDTH) / PERSON_WIDTH);
+  const shown = others.length <= places ? others : others.slice(0, Math.max(places - 1, 0));
 
   function nameOf({ displayName }: Presence): string {
     return displayName || t('common:unnamedUser');
@@ -48,7 +52,7 @@ export function OnlinePeople(): ReactNode {
 
   return (
     <>
-      {others.slice(0, MAX_AVATARS).map((person) => (
+      {shown.map((person) => (
         <Touchable
           key={person.userId}
           aria-label={t('people.goTo', { name: nameOf(person) })}
@@ -60,10 +64,10 @@ export function OnlinePeople(): ReactNode {
           <Avatar name={nameOf(person)} size={30} />
         </Touchable>
       ))}
-      {others.length > MAX_AVATARS && (
+      {others.length > shown.length && (
         <Touchable aria-label={t('people.title')} onPress={listEveryone} style={styles.person}>
           <Text variant="label" allowFontScaling={false}>
-            +{others.length - MAX_AVATARS}
+            +{others.length - shown.length}
           </Text>
         </Touchable>
       )}
@@ -77,5 +81,10 @@ function tabOf({ pattern, samplerId }: Presence): EditorTab {
 }
 
 const styles = StyleSheet.create({
-  person: { minWidth: 34, height: size.touch, alignItems: 'center', justifyContent: 'center' },
+  person: {
+    minWidth: PERSON_WIDTH,
+    height: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -45,7 +45,7 @@ export function KitCard({ kit, index }: { kit: Kit; index: number }): ReactNode 
         {kit.name}
       </Text>
       <Text variant="caption" color="quiet" numberOfLines={2}>
-        {instruments.join(' · ')}
+        {instruments.join('\n')}
       </Text>
     </Touchable>
   );

@@ -1,8 +1,9 @@
 import { Circle, Group, Rect } from '@shopify/react-native-skia';
-import { hasOverrides, RANGES, type Note } from '@stepjam/core/song';
+import { RANGES, type Note } from '@stepjam/core/song';
 import type { ReactNode } from 'react';
 
 import { colors } from '../../../ui/theme.ts';
+import { hasOwnSound } from './patternTrack.ts';
 import type { Box } from './strokes/grid.ts';
 
 const SLICE_GAP = 2;
@@ -35,7 +36,7 @@ export function NoteShape({
   return (
     <Group clip={{ rect: box, rx: cornerRadius, ry: cornerRadius }}>
       <Rect {...box} color={colors.raised} />
-      <Rect {...box} color={color} opacity={0.22} />
+      <Rect {...box} color={color} opacity={0.1} />
       <Rect {...box} y={bottom - fillHeight} height={fillHeight} color={color} />
 
       {cuts.map((cut) => (
@@ -48,7 +49,7 @@ export function NoteShape({
         />
       ))}
 
-      {(hasOverrides(note) || note.pitchOffset !== 0) && (
+      {hasOwnSound(note) && (
         <Circle
           cx={box.x + (dotCorner === 'left' ? DOT_MARGIN : box.width - DOT_MARGIN)}
           cy={bottom - DOT_MARGIN}

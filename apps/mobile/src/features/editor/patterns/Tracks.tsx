@@ -12,41 +12,36 @@ import { useHeightClass } from './useHeightClass.ts';
  * All the tracks, above the selected one. A piano roll needs the height, so on a phone the
  * overview gives way to it: down to a strip or, on a short screen, to a button.
  */
-export function Tracks({ pattern, samplerId }: TrackPlace): ReactNode {
+export function Tracks(place: TrackPlace): ReactNode {
+  const { samplerId } = place;
   const { openSong, select } = useEditor();
   const heightClass = useHeightClass();
   const kind = useSong(openSong, (song) => song.samplers.get(samplerId)?.kind);
-  const [wantsOverview, setWantsOverview] = useState(false);
+  const [foldedId, setFoldedId] = useState<string | null>(null);
 
-  const openTrack = useCallback(
+  const open = useCallback(
     (id: string) => {
       select({ samplerId: id });
-      setWantsOverview(false);
+      setFoldedId(null);
     },
     [select],
   );
+  const fold = (): void => setFoldedId(samplerId);
 
-  const place = { pattern, samplerId };
-  const overview = <TrackOverview {...place} onSelect={openTrack} />;
-
-  if (kind === 'drum' || heightClass === 'tall') {
-    return (
-      <>
-        {overview}
-        <TrackPanel {...place} />
-      </>
-    );
-  }
-
-  if (wantsOverview) return overview;
-
-  const showOverview = (): void => setWantsOverview(true);
-  if (heightClass === 'short') return <TrackPanel {...place} onShowOverview={showOverview} />;
+  const hasRoomForBoth = kind === 'drum' || heightClass === 'tall';
+  const isFolded = !hasRoomForBoth && foldedId === samplerId;
+  const showsOverview = hasRoomForBoth || isFolded;
+  const showsStrip = !showsOverview && heightClass === 'regular';
 
   return (
     <>
-      <TrackStrip samplerId={samplerId} onSelect={openTrack} onShowOverview={showOverview} />
-      <TrackPanel {...place} />
+      {showsOverview && <TrackOverview {...place} onSelect={open} />}
+      {showsStrip && <TrackStrip samplerId={samplerId} onSelect={open} onShowOverview={fold} />}
+      <TrackPanel
+        {...place}
+        onShowOverview={showsOverview || showsStrip ? undefined : fold}
+        onUnfold={isFolded ? () => open(samplerId) : undefined}
+      />
     </>
   );
 }

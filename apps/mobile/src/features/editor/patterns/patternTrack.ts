@@ -1,5 +1,6 @@
 import {
   cellKey,
+  hasOverrides,
   patternSteps,
   trackOf,
   type Note,
@@ -63,6 +64,10 @@ export function noteCovering(track: PatternTrack, cell: Cell): Note | undefined 
     if (note && endStep(track, note) > cell.step) return note;
   }
   return undefined;
+}
+
+export function hasOwnSound(note: Note): boolean {
+  return hasOverrides(note) || note.pitchOffset !== 0;
 }
 
 export function notesCovering(track: PatternTrack, cells: readonly Cell[]): Note[] {

@@ -1,15 +1,16 @@
 import { Canvas } from '@shopify/react-native-skia';
 import { STEPS_PER_MEASURE } from '@stepjam/core/song';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, space } from '../../../../ui/theme.ts';
 import { NoteFlashes } from '../NoteFlashes.tsx';
-import { notesStartingIn, type PatternTrack } from '../patternTrack.ts';
+import { notesStartingIn, type Cell, type PatternTrack } from '../patternTrack.ts';
 import { TouchGrid } from '../strokes/TouchGrid.tsx';
+import type { Tool } from '../strokes/useGridTouch.ts';
 import { useMeasuredSize } from '../strokes/useMeasuredSize.ts';
-import { useToolbox } from '../toolbox.ts';
+import { useTrackTools } from '../toolbox.ts';
 import { useHeightClass } from '../useHeightClass.ts';
 import { usePage } from '../usePage.ts';
 import { BeatNumbers } from './BeatNumbers.tsx';
@@ -22,19 +23,25 @@ const HEIGHTS = { short: 100, regular: 140, tall: 260 };
 
 export function DrumGrid({ track }: { track: PatternTrack }): ReactNode {
   const { t } = useTranslation('patterns');
-  const [tool] = useToolbox('drumTool');
+  const [{ drumTool }] = useTrackTools(track.samplerId);
   const [size, onLayout] = useMeasuredSize();
   const height = HEIGHTS[useHeightClass()];
   const measure = usePage(track.pattern, STEPS_PER_MEASURE);
-  const grid = drumGrid(measure.firstStep, size);
+
+  const grid = useMemo(() => drumGrid(measure.firstStep, size), [measure, size]);
+  const nameOf = useCallback(({ step }: Cell) => t('cell.step', { step: step + 1 }), [t]);
+  const tool = useCallback<Tool>(
+    (touched, path) => drumStroke({ tool: drumTool, track: touched, grid }, path),
+    [drumTool, grid],
+  );
 
   return (
     <View style={[styles.frame, { height }]}>
       <TouchGrid
         track={track}
         grid={grid}
-        stroke={(path) => drumStroke({ tool, track, grid }, path)}
-        nameOf={({ step }) => t('cell.step', { step: step + 1 })}
+        tool={tool}
+        nameOf={nameOf}
         onLayout={onLayout}
         testID="drum-grid"
       >

@@ -5,23 +5,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DRUM_TOOLS } from '../drum-grid/drumStrokes.ts';
-import { useToolbox } from '../toolbox.ts';
+import { useTrackTools } from '../toolbox.ts';
 import { ToolButton } from './ToolButton.tsx';
 
 const ICONS = { draw: Pencil, velocity: Signal, roll: Tally3 };
 
-export function DrumTools(): ReactNode {
+export function DrumTools({ samplerId }: { samplerId: string }): ReactNode {
   const { t } = useTranslation('patterns');
-  const [chosen, choose] = useToolbox('drumTool');
+  const [{ drumTool }, choose] = useTrackTools(samplerId);
 
   return DRUM_TOOLS.map((tool) => (
     <ToolButton
       key={tool}
       icon={ICONS[tool]}
       label={t(`tools.${tool}`)}
-      selected={tool === chosen}
+      selected={tool === drumTool}
       testID={`tool-${tool}`}
-      onPress={() => choose(tool)}
+      onPress={() => choose({ drumTool: tool })}
     />
   ));
 }

@@ -10,8 +10,7 @@ import { usePrompts } from '../../../../ui/prompts/PromptHost.tsx';
 import { showToast } from '../../../../ui/toast.tsx';
 import { CHORD_SHAPES } from '../piano-roll/chords.ts';
 import { INSTRUMENT_TOOLS, type InstrumentTool } from '../piano-roll/rollStrokes.ts';
-import { useNoteLength } from '../piano-roll/useNoteLength.ts';
-import { useToolbox } from '../toolbox.ts';
+import { useTrackTools } from '../toolbox.ts';
 import { ToolButton } from './ToolButton.tsx';
 
 const ICONS = { draw: Pencil, velocity: Signal, chord: Layers };
@@ -20,12 +19,10 @@ const NOTE_LENGTHS = [1, 2, 3, 4, 8, 16, 32];
 export function InstrumentTools({ sampler }: { sampler: Sampler }): ReactNode {
   const { t } = useTranslation(['patterns', 'music']);
   const { openMenu } = usePrompts();
-  const [chosen, setTool] = useToolbox('instrumentTool');
-  const [chordShape, setChordShape] = useToolbox('chordShape');
-  const [lengthSteps, setLengthSteps] = useNoteLength(sampler.id);
+  const [{ instrumentTool, chordShape, lengthSteps }, choose] = useTrackTools(sampler.id);
 
-  function choose(tool: InstrumentTool): void {
-    setTool(tool);
+  function pickUp(tool: InstrumentTool): void {
+    choose({ instrumentTool: tool });
     if (tool === 'chord' && sampler.mono) showToast(t('chords.mono'));
   }
 
@@ -34,7 +31,7 @@ export function InstrumentTools({ sampler }: { sampler: Sampler }): ReactNode {
       label: t(`chords.${shape}.name`),
       detail: t(`chords.${shape}.detail`),
       checked: shape === chordShape,
-      onPress: () => setChordShape(shape),
+      onPress: () => choose({ chordShape: shape }),
     }));
     openMenu({ title: t('chords.title'), subtitle: t('chords.subtitle'), items });
   }
@@ -43,7 +40,7 @@ export function InstrumentTools({ sampler }: { sampler: Sampler }): ReactNode {
     const items = NOTE_LENGTHS.map((count) => ({
       label: t('music:steps', { count }),
       checked: count === lengthSteps,
-      onPress: () => setLengthSteps(count),
+      onPress: () => choose({ lengthSteps: count }),
     }));
     openMenu({ title: t('noteLength.title'), subtitle: t('noteLength.subtitle'), items });
   }
@@ -51,21 +48,22 @@ export function InstrumentTools({ sampler }: { sampler: Sampler }): ReactNode {
   return (
     <>
       {INSTRUMENT_TOOLS.map((tool) => {
-        const offersShapes = tool === 'chord' && tool === chosen;
+        const offersShapes = tool === 'chord' && tool === instrumentTool;
 
         return (
           <ToolButton
             key={tool}
             icon={ICONS[tool]}
             label={offersShapes ? t(`chords.${chordShape}.name`) : t(`tools.${tool}`)}
-            selected={tool === chosen}
+            selected={tool === instrumentTool}
             hasChoices={offersShapes}
             testID={`tool-${tool}`}
-            onPress={offersShapes ? openChordShapes : () => choose(tool)}
+            onPress={offersShapes ? openChordShapes : () => pickUp(tool)}
           />
         );
       })}
       <ToolButton
+        narrow
         hasChoices
         icon={MoveHorizontal}
         label={String(lengthSteps)}

@@ -13,6 +13,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
   selected?: boolean;
   /** A press opens a menu. */
   hasChoices?: boolean;
+  narrow?: boolean;
 }
 
 export function ToolButton({
@@ -20,12 +21,18 @@ export function ToolButton({
   label,
   selected,
   hasChoices,
+  narrow,
   ...props
 }: Props): ReactNode {
   const ink = selected ? 'accent' : 'quiet';
 
   return (
-    <Touchable aria-label={label} aria-selected={selected} style={styles.tool} {...props}>
+    <Touchable
+      aria-label={label}
+      aria-selected={selected}
+      style={[styles.tool, narrow && styles.narrow]}
+      {...props}
+    >
       <Icon color={colors[ink]} size={size.smallIcon} />
       <Text
         variant={selected ? 'label' : 'detail'}
@@ -43,13 +50,13 @@ export function ToolButton({
 
 const styles = StyleSheet.create({
   tool: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     height: size.touch,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
   },
+  narrow: { flex: 0.7 },
   label: { flexShrink: 1, fontSize: 13 },
 });

@@ -1,8 +1,11 @@
 import { STEPS_PER_MEASURE, type TrackPlace } from '@stepjam/core/song';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useSong } from '../../../../studio/useSong.ts';
+import { Button } from '../../../../ui/Button.tsx';
 import { colors, radius } from '../../../../ui/theme.ts';
 import { useEditor } from '../../useEditor.ts';
 import { DrumGrid } from '../drum-grid/DrumGrid.tsx';
@@ -17,23 +20,39 @@ import { TrackHeader } from './TrackHeader.tsx';
 interface Props extends TrackPlace {
   /** Given where nothing else on the screen leads to the other tracks. */
   onShowOverview?: () => void;
+  /** Given while the piano roll is folded away, to make room for the overview. */
+  onUnfold?: () => void;
 }
 
 /** Where the selected track is edited, within a thumb's reach. */
-export function TrackPanel({ pattern, samplerId, onShowOverview }: Props): ReactNode {
+export function TrackPanel({ pattern, samplerId, onShowOverview, onUnfold }: Props): ReactNode {
+  const { t } = useTranslation('patterns');
   const sampler = useSong(useEditor().openSong, (song) => song.samplers.get(samplerId));
   if (!sampler) return null;
 
   const isDrum = sampler.kind === 'drum';
+  const tools = isDrum ? (
+    <DrumTools samplerId={samplerId} />
+  ) : (
+    <InstrumentTools sampler={sampler} />
+  );
 
   return (
-    <View style={[styles.panel, !isDrum && styles.tall]}>
+    <View style={[styles.panel, !isDrum && !onUnfold && styles.tall]}>
       <TrackHeader pattern={pattern} sampler={sampler} onShowOverview={onShowOverview} />
-      <Notes pattern={pattern} samplerId={samplerId} />
+      {!onUnfold && <Notes pattern={pattern} samplerId={samplerId} />}
       <PageBar pattern={pattern} stepsPerPage={isDrum ? STEPS_PER_MEASURE : COLUMN_COUNT} />
-      <View style={styles.tools}>
-        {isDrum ? <DrumTools /> : <InstrumentTools sampler={sampler} />}
-      </View>
+      {onUnfold ? (
+        <Button
+          compact
+          variant="plain"
+          icon={ChevronUp}
+          label={t('track.openRoll')}
+          onPress={onUnfold}
+        />
+      ) : (
+        <View style={styles.tools}>{tools}</View>
+      )}
     </View>
   );
 }

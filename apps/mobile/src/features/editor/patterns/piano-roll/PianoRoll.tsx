@@ -1,6 +1,6 @@
 import { Canvas, Group } from '@shopify/react-native-skia';
 import type { Change } from '@stepjam/core/song';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -8,26 +8,24 @@ import Animated from 'react-native-reanimated';
 import { useNoteNames } from '../../../../i18n/useNoteNames.ts';
 import { radius } from '../../../../ui/theme.ts';
 import { NoteFlashes } from '../NoteFlashes.tsx';
-import { notesStartingIn, type PatternTrack } from '../patternTrack.ts';
+import { notesStartingIn, type Cell, type PatternTrack } from '../patternTrack.ts';
 import { TouchGrid } from '../strokes/TouchGrid.tsx';
+import type { Tool } from '../strokes/useGridTouch.ts';
 import { useMeasuredSize } from '../strokes/useMeasuredSize.ts';
-import { useToolbox } from '../toolbox.ts';
+import { useTrackTools } from '../toolbox.ts';
 import { PitchGutter } from './PitchGutter.tsx';
 import { noteBox } from './rollGeometry.ts';
 import { RollLanes } from './RollLanes.tsx';
 import { NotesOutOfView, RollNotes } from './RollNotes.tsx';
 import { RollPlayhead } from './RollPlayhead.tsx';
 import { rollStroke } from './rollStrokes.ts';
-import { useNoteLength } from './useNoteLength.ts';
 import { useRollScroll } from './useRollScroll.ts';
 import { useRollView } from './useRollView.ts';
 
 export function PianoRoll({ track }: { track: PatternTrack }): ReactNode {
   const { t } = useTranslation('patterns');
   const { pitchName } = useNoteNames();
-  const [tool] = useToolbox('instrumentTool');
-  const [chordShape] = useToolbox('chordShape');
-  const [lengthSteps, setLengthSteps] = useNoteLength(track.samplerId);
+  const [{ instrumentTool, chordShape, lengthSteps }, choose] = useTrackTools(track.samplerId);
 
   const [size, onLayout] = useMeasuredSize();
   const { view, scrollTo } = useRollView(track, size);
@@ -35,11 +33,21 @@ export function PianoRoll({ track }: { track: PatternTrack }): ReactNode {
   const { grid, page } = view;
   const { sampler } = track;
 
+  const nameOf = useCallback(
+    ({ step, pitch }: Cell) => t('cell.note', { note: pitchName(pitch, sampler), step: step + 1 }),
+    [t, pitchName, sampler],
+  );
+  const tool = useCallback<Tool>(
+    (touched, path) =>
+      rollStroke({ tool: instrumentTool, track: touched, grid, lengthSteps, chordShape }, path),
+    [instrumentTool, grid, lengthSteps, chordShape],
+  );
+
   /** The next note is as long as the last one that was stretched. */
   function rememberLength(changes: readonly Change[]): void {
-    const stretched = changes.find(({ op }) => op === 'update' || tool === 'chord');
+    const stretched = changes.find(({ op }) => op === 'update' || instrumentTool === 'chord');
     const pulledSteps = stretched?.fields.lengthSteps;
-    if (typeof pulledSteps === 'number') setLengthSteps(pulledSteps);
+    if (typeof pulledSteps === 'number') choose({ lengthSteps: pulledSteps });
   }
 
   return (
@@ -49,10 +57,8 @@ export function PianoRoll({ track }: { track: PatternTrack }): ReactNode {
       <TouchGrid
         track={track}
         grid={grid}
-        stroke={(path) => rollStroke({ tool, track, grid, lengthSteps, chordShape }, path)}
-        nameOf={({ step, pitch }) =>
-          t('cell.note', { note: pitchName(pitch, sampler), step: step + 1 })
-        }
+        tool={tool}
+        nameOf={nameOf}
         onDragged={rememberLength}
         onLayout={onLayout}
         testID="piano-roll"

@@ -1,4 +1,3 @@
-import { isInScale } from '@stepjam/core/music';
 import type { Sampler } from '@stepjam/core/song';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -9,9 +8,9 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { useNoteNames } from '../../../../i18n/useNoteNames.ts';
-import { Text } from '../../../../ui/Text.tsx';
 import { colors } from '../../../../ui/theme.ts';
-import { isRoot, pitchesInView, type RollView } from './rollGeometry.ts';
+import { pitchesInView, type RollView } from './rollGeometry.ts';
+import { RowNames } from './RowNames.tsx';
 import type { RollScroll } from './useRollScroll.ts';
 
 /** On a phone 390 points wide, this leaves 44 for each step. */
@@ -50,29 +49,11 @@ export const PitchGutter = memo(function PitchGutter(props: Props): ReactNode {
         style={styles.gutter}
       >
         <Animated.View style={[styles.rows, { transform: scroll.transform }]}>
-          {view.pitches.map((pitch) => (
-            <View
-              key={pitch}
-              style={[
-                styles.row,
-                { height: view.grid.cellSize.height },
-                isRoot(pitch, sampler) && styles.root,
-              ]}
-            >
-              <Text
-                variant="caption"
-                color={isRoot(pitch, sampler) ? 'text' : 'quiet'}
-                allowFontScaling={false}
-                numberOfLines={1}
-                style={[
-                  styles.name,
-                  !isInScale(pitch, sampler.rootNote, sampler.mode) && styles.outside,
-                ]}
-              >
-                {pitchName(pitch, sampler)}
-              </Text>
-            </View>
-          ))}
+          <RowNames
+            sampler={sampler}
+            pitches={view.pitches}
+            rowHeight={view.grid.cellSize.height}
+          />
         </Animated.View>
         <ChevronUp color={colors.faint} size={12} />
         <ChevronDown color={colors.faint} size={12} />
@@ -89,8 +70,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   rows: { position: 'absolute', top: 0, width: WIDTH, pointerEvents: 'none' },
-  row: { alignItems: 'center', justifyContent: 'center' },
-  root: { backgroundColor: colors.raised },
-  name: { fontSize: 11 },
-  outside: { textDecorationLine: 'line-through' },
 });

@@ -1,16 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Change } from '@stepjam/core/song';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { useServices } from '../../../../services/useServices.ts';
-import { usePlayer } from '../../../../studio/usePlayer.ts';
-import { useEditor } from '../../useEditor.ts';
-import { noteCovering, placeOf, type Cell, type PatternTrack } from '../patternTrack.ts';
-import { CellTargets } from './CellTargets.tsx';
-import { createBrush, type Stroke } from './createBrush.ts';
-import { cellAt, type Grid, type Point } from './grid.ts';
+import { noteCovering, type Cell, type PatternTrack } from '../patternTrack.ts';
+import { CellTarget } from './CellTarget.tsx';
+import { cellAt, cellCentres, type Grid } from './grid.ts';
+import { useGridTouch, type Tool } from './useGridTouch.ts';
 
 /** A finger that moves less than this is still tapping or holding. */
 const DRAG_POINTS = 10;
@@ -19,7 +15,7 @@ const HOLD_MS = 400;
 interface Props {
   track: PatternTrack;
   grid: Grid;
-  stroke: Stroke;
+  tool: Tool;
   /** What a screen reader calls a cell. */
   nameOf: (cell: Cell) => string;
   onDragged?: (changes: readonly Change[]) => void;
@@ -31,62 +27,53 @@ interface Props {
 
 /** Takes the taps, drags and holds of the drum grid and the piano roll. */
 export function TouchGrid(props: Props): ReactNode {
-  const { track, grid, stroke, nameOf, onDragged, onLayout, children, testID } = props;
-  const navigation = useNavigation();
-  const { haptics } = useServices();
-  const { openSong } = useEditor();
-  const player = usePlayer();
-
-  const brush = useMemo(
-    () => createBrush({ openSong, player, haptics }),
-    [openSong, player, haptics],
-  );
-  useEffect(() => brush.cancel, [brush]);
-
-  function tap(point: Point): void {
-    brush.dab(stroke([point]));
-  }
-
-  /** On an empty cell, a hold is only a slow tap. */
-  function hold(point: Point): void {
-    const note = noteCovering(track, cellAt(grid, point));
-    if (!note) return tap(point);
-
-    haptics.firm();
-    navigation.navigate('NoteDetail', { songId: openSong.id, ...placeOf(track, note) });
-  }
+  const { track, grid, tool, nameOf, onDragged, onLayout, children, testID } = props;
+  const touch = useGridTouch(track, grid, tool);
 
   function release(): void {
-    const changes = brush.release();
+    const changes = touch.release();
     onDragged?.(changes);
   }
 
   // Each of these edits the song, which lives on the JavaScript thread, so none is a worklet.
-  const gesture = Gesture.Race(
-    Gesture.Pan()
-      .runOnJS(true)
-      .withTestId(`${testID}-drag`)
-      .minDistance(DRAG_POINTS)
-      .maxPointers(1)
-      .onBegin(({ x, y }) => brush.press(stroke, { x, y }))
-      .onStart(({ x, y }) => brush.move({ x, y }))
-      .onUpdate(({ x, y }) => brush.move({ x, y }))
-      .onEnd((_event, wasLifted) => (wasLifted ? release() : brush.cancel())),
-    Gesture.LongPress()
-      .runOnJS(true)
-      .withTestId(`${testID}-hold`)
-      .minDuration(HOLD_MS)
-      .onStart(hold),
-    Gesture.Tap().runOnJS(true).withTestId(`${testID}-tap`).onStart(tap),
-  );
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .withTestId(`${testID}-drag`)
+    .minDistance(DRAG_POINTS)
+    .maxPointers(1)
+    .onBegin(touch.press)
+    .onStart(touch.move)
+    .onUpdate(touch.move)
+    .onEnd((_event, wasLifted) => (wasLifted ? release() : touch.cancel()));
+  const hold = Gesture.LongPress()
+    .runOnJS(true)
+    .withTestId(`${testID}-hold`)
+    .minDuration(HOLD_MS)
+    .onStart(touch.hold);
+  const tap = Gesture.Tap().runOnJS(true).withTestId(`${testID}-tap`).onStart(touch.tap);
 
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={Gesture.Race(drag, hold, tap)}>
       <View testID={testID} onLayout={onLayout} style={styles.grid}>
         <View aria-hidden style={styles.drawing}>
           {children}
         </View>
-        <CellTargets track={track} grid={grid} nameOf={nameOf} onTap={tap} onHold={hold} />
+
+        {cellCentres(grid).map((centres, row) => (
+          <View key={row} style={styles.row}>
+            {centres.map((centre, column) => (
+              <CellTarget
+                key={column}
+                {...centre}
+                grid={grid}
+                kind={track.sampler.kind}
+                note={noteCovering(track, cellAt(grid, centre))}
+                nameOf={nameOf}
+                touch={touch}
+              />
+            ))}
+          </View>
+        ))}
       </View>
     </GestureDetector>
   );
@@ -95,4 +82,5 @@ export function TouchGrid(props: Props): ReactNode {
 const styles = StyleSheet.create({
   grid: { flex: 1, overflow: 'hidden' },
   drawing: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  row: { flex: 1, flexDirection: 'row' },
 });

@@ -6,13 +6,13 @@ import type { Haptics } from '../../../../services/services.ts';
 import type { OpenSong } from '../../../../sync/types.ts';
 import type { Path, Point } from './grid.ts';
 
-/** What a tool makes of a finger's path, on the track as it was when the finger came down. */
+/** A tool at work on the track as it was when the finger came down. */
 export type Stroke = (path: Path) => Change[];
 
 /** Turns touches into edits that are felt, seen and heard as they are made. */
 export interface Brush {
   /** Makes a whole edit at once, as a tap does. */
-  dab: (changes: readonly Change[]) => void;
+  dab: (stroke: Stroke, point: Point) => void;
   press: (stroke: Stroke, point: Point) => void;
   move: (point: Point) => void;
   /** Makes one edit of all that was drawn since `press`, and returns its changes. */
@@ -31,8 +31,12 @@ export function createBrush({ openSong, player, haptics }: Dependencies): Brush 
 
   function giveFeedback(changes: readonly Change[]): void {
     if (changes.length === 0) return;
-    haptics.light();
 
+    haptics.light();
+    audition(changes);
+  }
+
+  function audition(changes: readonly Change[]): void {
     const { song } = openSong.store.getState();
     const places = changes.flatMap(({ entityId }) => parseNoteKey(entityId) ?? []);
     const notes = places.flatMap((place) => noteAt(song, place) ?? []);
@@ -42,7 +46,8 @@ export function createBrush({ openSong, player, haptics }: Dependencies): Brush 
   }
 
   return {
-    dab(changes) {
+    dab(stroke, point) {
+      const changes = stroke([point]);
       if (changes.length > 0 && openSong.edit(changes).isOk()) giveFeedback(changes);
     },
 
@@ -70,6 +75,9 @@ export function createBrush({ openSong, player, haptics }: Dependencies): Brush 
 
       if (changes.length > 0) openSong.edit(changes);
       else openSong.draft(null);
+
+      // A dragged velocity or length is known only now.
+      if (changes.every(({ op }) => op === 'update')) audition(changes);
       return changes;
     },
 
