@@ -2,10 +2,10 @@ import type { arranger as en } from '../en/arranger.ts';
 
 export const arranger: typeof en = {
   used: '{{used}} slot su {{max}}',
-  hint: 'Tocca un pattern per aggiungerlo. Tieni premuto uno slot per spostarlo.',
+  hint: 'Tocca per aggiungere. Tieni premuto per spostare.',
   addHint: 'Lo aggiunge in fondo al brano',
   addSlot: 'Aggiungi uno slot',
-  editSlot: 'Modifica slot {{number}}',
+  editSlot: 'Apri slot {{number}}',
   slot: 'Slot {{number}}',
   slotHint: 'La riproduzione parte dallo slot selezionato',
   emptySlot: 'Vuoto',

@@ -75,7 +75,7 @@ export const SlotTile = memo(function SlotTile({
             </Text>
             {mutedCount > 0 && <VolumeX color={colors.quiet} size={size.smallIcon} />}
           </View>
-          <BeatThumbnail tracks={opening} width={60} height={36} />
+          <BeatThumbnail tracks={opening} width="100%" height={36} />
           <Text
             variant="caption"
             color="quiet"
