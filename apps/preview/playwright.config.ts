@@ -15,7 +15,7 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 60_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium' },
+    launchOptions: { executablePath: String(process.env.CHROMIUM_PATH ?? '/usr/bin/chromium') },
   },
   webServer: [
     {

@@ -1,9 +1,8 @@
 import { signInReplySchema, type User } from '@stepjam/core/api/auth';
 import { Result } from 'neverthrow';
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '../services/services.ts';
-import type { ReadonlyStore } from '../';
 
 export const SIGN_IN_KEY = 'sign-in.v1';
 
@@ -22,7 +21,7 @@ export interface SessionState {
 
 /** Who is signed in on this phone. */
 export interface Session {
-  readonly store: ReadonlyStore<SessionState>;
+  readonly store: StoreApi<SessionState>;
   begin(signIn: SignIn): void;
   updateUser(user: User): void;
   /** The server has refused this token. */

@@ -1,4 +1,10 @@
-import { type Query, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  type Query,
+  QueryCache,
+  type QueryCacheNotifyEvent,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 import type { Folder } from '../sync/folder.ts';
 import type { AppSignals } from '../sync/ports.ts';
@@ -41,6 +47,13 @@ export function createStoredQueries(folder: Folder, appSignals: AppSignals): Sto
     client.setQueryData(stored.queryKey, stored.data, { updatedAt: stored.updatedAt });
   }
 
+  function saveReply(event: QueryCacheNotifyEvent): void {
+    if (event.type !== 'updated' || event.action.type !== 'success') return;
+
+    const query = cache.get(event.query.queryHash);
+    if (query) save(query);
+  }
+
   function save({ queryHash, queryKey, state, options }: Query): void {
     // Paged lists are searches and feeds, without end. Others opt out by setting a `gcTime`.
     const isPassing = 'getNextPageParam' in options || options.gcTime !== Infinity;
@@ -57,9 +70,7 @@ export function createStoredQueries(folder: Folder, appSignals: AppSignals): Sto
     client,
 
     start() {
-      const stopSaving = cache.subscribe((event) => {
-        if (event.type === 'updated' && event.action.type === 'success') save(event.query);
-      });
+      const stopSaving = cache.subscribe(saveReply);
       const stopRefreshing = appSignals.subscribe((signal) => {
         if (signal !== 'background') void client.refetchQueries({ type: 'active', stale: true });
       });

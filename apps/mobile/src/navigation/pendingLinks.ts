@@ -1,9 +1,8 @@
 import { createContext } from 'react';
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '../services/services.ts';
 import { createFolder } from '../sync/folder.ts';
-import type { ReadonlyStore } from '../';
 import { useProvided } from '../ui/useProvided.ts';
 import { type Link, parseLink } from './parseLink.ts';
 
@@ -15,7 +14,7 @@ interface PendingLinksState {
 
 /** Links that were opened, and wait for the app to be ready for them. */
 export interface PendingLinks {
-  readonly store: ReadonlyStore<PendingLinksState>;
+  readonly store: StoreApi<PendingLinksState>;
   receive(url: string): void;
   clear(which: keyof PendingLinksState): void;
 }

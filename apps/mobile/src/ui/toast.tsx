@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { toast, Toaster } from 'sonner-native';
 
 import type { Action } from './action.ts';
-import { colors, radius, size, space, typography } from './theme.ts';
+import { colors, radius, space, typography } from './theme.ts';
 
 const GLANCE_MS = 3000;
 const READ_AND_ACT_MS = 8000;
@@ -14,6 +14,11 @@ interface ToastOptions {
 }
 
 export function showToast(message: string, { tone = 'info', action }: ToastOptions = {}): void {
+  function act(): void {
+    toast.dismiss(message);
+    action?.onPress();
+  }
+
   AccessibilityInfo.announceForAccessibility(message);
 
   toast[tone](message, {
@@ -21,13 +26,9 @@ export function showToast(message: string, { tone = 'info', action }: ToastOptio
     id: message,
     duration: action || tone === 'error' ? READ_AND_ACT_MS : GLANCE_MS,
     onPress: () => toast.dismiss(message),
-    action: action && {
-      label: action.label,
-      onClick: () => {
-        toast.dismiss(message);
-        action.onPress();
-      },
-    },
+    action: action && (
+      <Button variant="link" compact style={styles.action} {...action} onPress={act} />
+    ),
   });
 }
 
@@ -36,12 +37,7 @@ export function ToastHost(): ReactNode {
     <Toaster
       theme="dark"
       position="top-center"
-      toastOptions={{
-        style: styles.toast,
-        titleStyle: styles.title,
-        actionButtonStyle: styles.action,
-        actionButtonTextStyle: styles.actionLabel,
-      }}
+      toastOptions={{ style: styles.toast, titleStyle: styles.title }}
     />
   );
 }
@@ -56,12 +52,5 @@ const styles = StyleSheet.create({
     boxShadow: `0 0 16px 12px ${colors.ground}`,
   },
   title: { ...typography.label, lineHeight: 20, color: colors.text },
-  action: {
-    minHeight: size.touch,
-    justifyContent: 'center',
-    borderWidth: 0,
-    borderRadius: radius.md,
-    backgroundColor: colors.panel,
-  },
-  actionLabel: { ...typography.label, color: colors.accent },
+  action: { backgroundColor: colors.panel },
 });
