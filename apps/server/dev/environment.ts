@@ -10,7 +10,9 @@ export function developmentEnvironment(): NodeJS.ProcessEnv & { DATABASE_URL: st
 
   // Like psql, default to the system's user. The driver looks only at $USER, which containers lack.
   const databaseUrl = new URL(environment.DATABASE_URL ?? '');
-  databaseUrl.username ||= environment.PGUSER ?? userInfo().username;
+  if (!databaseUrl.username && !databaseUrl.searchParams.has('user')) {
+    databaseUrl.searchParams.set('user', environment.PGUSER ?? userInfo().username);
+  }
 
   return { ...environment, DATABASE_URL: databaseUrl.href };
 }

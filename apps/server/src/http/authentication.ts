@@ -33,9 +33,10 @@ export function requireSignIn(
   app.addHook('preParsing', async (request) => {
     const token = BEARER_HEADER.exec(request.headers.authorization ?? '')?.[1];
     request.caller = token ? await findCaller(token) : null;
+    if (request.caller) return;
 
     const isOpenToAll = request.is404 || request.routeOptions.config.isPublic;
-    if (!request.caller && !isOpenToAll) throw unauthenticated();
+    if (!isOpenToAll) throw unauthenticated();
   });
 }
 

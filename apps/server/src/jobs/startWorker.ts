@@ -10,7 +10,8 @@ import type { Pool } from 'pg';
 import type { Logger } from '../monitoring/logger.ts';
 import type { Job } from './job.ts';
 
-const CONCURRENT_JOBS = 2;
+/** Enough that a sign-in mail does not wait behind long clean-ups. */
+const CONCURRENT_JOBS = 4;
 
 /** Runs queued and recurring jobs until stopped. Any number of processes may each run one. */
 export function startWorker(jobs: Job[], pool: Pool, logger: Logger): Promise<Runner> {

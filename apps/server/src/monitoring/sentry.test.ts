@@ -1,7 +1,8 @@
-import { flush } from '@sentry/node';
+import { close, flush } from '@sentry/node';
 import { fastify } from 'fastify';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 
+import { freePort } from '../../test/freePort.ts';
 import { createToken } from '../auth/tokens.ts';
 import { createInvitationToken } from '../invitations/invitations.ts';
 import { createLogger } from './logger.ts';
@@ -19,7 +20,7 @@ beforeAll(async () => {
 
   const { host } = new URL(await sentry.listen({ host: '127.0.0.1', port: 0 }));
   startSentry(`http://key@${host}/1`);
-  return () => sentry.close();
+  return () => Promise.all([close(), sentry.close()]);
 });
 
 async function takeReports() {
@@ -49,4 +50,15 @@ test('a report holds no address or token', async () => {
   const reports = await takeReports();
   expect(reports).toContain('Refused [address] [token] [token]');
   expect(secrets.filter((secret) => reports.includes(secret))).toEqual([]);
+});
+
+test('a report is dropped in silence when Sentry cannot be reached', async () => {
+  const complain = vi.spyOn(console, 'error');
+  onTestFinished(() => complain.mockRestore());
+  startSentry(`http://key@127.0.0.1:${await freePort()}/1`);
+
+  logger.error({ err: new Error('Disk full') });
+  await flush();
+
+  expect(complain).not.toHaveBeenCalled();
 });

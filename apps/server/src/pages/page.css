@@ -112,7 +112,7 @@ input[type='email'] {
 }
 
 .row > * {
-  flex: 1;
+  flex: auto;
 }
 
 .button {
