@@ -1,9 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  SAMPLE_CATEGORIES,
-  sampleDetailsSchema,
-  type SampleDetails,
-} from '@stepjam/core/api/samples';
+import { sampleDetailsSchema, type SampleDetails } from '@stepjam/core/api/samples';
 import { MAX_SAMPLE_NAME_LENGTH } from '@stepjam/core/samples';
 import { RANGES } from '@stepjam/core/song';
 import { useSelector } from '@tanstack/react-form';
@@ -15,13 +11,11 @@ import { StyleSheet, View } from 'react-native';
 import { useNoteNames } from '../../i18n/useNoteNames.ts';
 import { useAppForm } from '../../ui/form/useAppForm.ts';
 import { useDiscardPrompt } from '../../ui/form/useDiscardPrompt.ts';
-import { ListRow } from '../../ui/ListRow.tsx';
-import { usePrompts } from '../../ui/prompts/PromptHost.tsx';
 import { RowGroup } from '../../ui/RowGroup.tsx';
 import { ScrollBody } from '../../ui/ScrollBody.tsx';
 import { SliderField } from '../../ui/SliderField.tsx';
-import { Text } from '../../ui/Text.tsx';
-import { space } from '../../ui/theme.ts';
+import { opacity, space } from '../../ui/theme.ts';
+import { CategoryRow } from './CategoryRow.tsx';
 import { SwitchRow } from './SwitchRow.tsx';
 
 const MIDDLE_C = 60;
@@ -41,7 +35,6 @@ export function SampleForm({ details, heading, status, submitLabel, onSubmit }: 
   const { t } = useTranslation('samples');
   const navigation = useNavigation();
   const { pitchName } = useNoteNames();
-  const { openMenu } = usePrompts();
   const [isSaved, setIsSaved] = useState(false);
 
   const form = useAppForm({
@@ -49,6 +42,7 @@ export function SampleForm({ details, heading, status, submitLabel, onSubmit }: 
     onSubmit: async ({ value }) => setIsSaved((await onSubmit(value)).isOk()),
   });
   const isChanged = useSelector(form.store, ({ isDefaultValue }) => !isDefaultValue);
+  const isSubmitting = useSelector(form.store, (state) => state.isSubmitting);
 
   // Leaves from an effect, by which time the prompt has stood down.
   useDiscardPrompt(isChanged && !isSaved);
@@ -56,18 +50,10 @@ export function SampleForm({ details, heading, status, submitLabel, onSubmit }: 
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
 
-  function chooseCategory(): void {
-    const items = SAMPLE_CATEGORIES.map((category) => ({
-      label: t(`shelves.${category}`),
-      checked: category === form.getFieldValue('category'),
-      onPress: () => form.setFieldValue('category', category),
-    }));
-    openMenu({ title: t('form.category'), items });
-  }
-
   return (
     <>
-      <ScrollBody>
+      {/* What is being sent must stay what is shown. */}
+      <ScrollBody aria-hidden={isSubmitting} style={isSubmitting && styles.locked}>
         {heading}
         <form.AppField name="name" validators={{ onChange: sampleDetailsSchema.shape.name }}>
           {(field) => (
@@ -75,6 +61,7 @@ export function SampleForm({ details, heading, status, submitLabel, onSubmit }: 
               label={t('form.name')}
               invalidText={t('form.nameInvalid', { max: MAX_SAMPLE_NAME_LENGTH })}
               autoCapitalize="words"
+              editable={!isSubmitting}
               maxLength={MAX_SAMPLE_NAME_LENGTH}
               returnKeyType="done"
             />
@@ -83,13 +70,8 @@ export function SampleForm({ details, heading, status, submitLabel, onSubmit }: 
 
         <RowGroup>
           <form.Field name="category">
-            {({ state }) => (
-              <ListRow
-                chevron
-                title={t('form.category')}
-                trailing={<Text color="quiet">{t(`shelves.${state.value}`)}</Text>}
-                onPress={chooseCategory}
-              />
+            {({ state, handleChange }) => (
+              <CategoryRow value={state.value} onChange={handleChange} />
             )}
           </form.Field>
 
@@ -143,6 +125,7 @@ export function SampleForm({ details, heading, status, submitLabel, onSubmit }: 
 }
 
 const styles = StyleSheet.create({
+  locked: { opacity: opacity.disabled, pointerEvents: 'none' },
   pitch: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

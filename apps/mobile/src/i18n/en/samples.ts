@@ -45,7 +45,6 @@ export const samples = {
   picker: {
     add: { drum: 'Add a drum', instrument: 'Add an instrument' },
     swap: 'Change sound',
-    choose: 'Tap a sound to hear it',
     use: 'Use {{name}}',
     onlyYou: 'Only you hear it until you use it.',
     playLoop: 'Try it in the loop',

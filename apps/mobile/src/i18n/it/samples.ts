@@ -50,7 +50,6 @@ export const samples: typeof en = {
   picker: {
     add: { drum: 'Aggiungi batteria', instrument: 'Aggiungi strumento' },
     swap: 'Cambia suono',
-    choose: 'Tocca un suono per sentirlo',
     use: 'Usa {{name}}',
     onlyYou: 'Finché non lo usi, lo senti solo tu.',
     playLoop: 'Provalo nel loop',

@@ -1,6 +1,5 @@
 import type { Sample } from '@stepjam/core/api/samples';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../../account/useAccount.ts';
@@ -24,27 +23,16 @@ interface ListedSamples {
 }
 
 export function useSampleList(source: SampleSource, filter: SampleFilter): ListedSamples {
+  const { t } = useTranslation('samples');
   const builtin = useBuiltinSamples();
   const mine = useMySamples();
   const community = useCommunitySamples(filter, source === 'community');
 
   // These two lists are whole on the phone, so they can be searched offline.
   const { data, error, refetch } = source === 'mine' ? mine : builtin;
-  const samples = useFiltered(data, filter);
+  const samples = data && filterSamples(data, filter, (category) => t(`shelves.${category}`));
 
   return source === 'community' ? community : { samples, error, refetch };
-}
-
-function useFiltered(
-  samples: Sample[] | undefined,
-  { search, category }: SampleFilter,
-): Sample[] | undefined {
-  const { t } = useTranslation('samples');
-
-  return useMemo(() => {
-    const names = t('shelves', { returnObjects: true });
-    return samples && filterSamples(samples, { search, category }, (shelf) => names[shelf]);
-  }, [samples, search, category, t]);
 }
 
 function useCommunitySamples(

@@ -15,18 +15,20 @@ interface Props {
 
 export function ChoiceBar({ chosen, onUse, children }: Props): ReactNode {
   const { t } = useTranslation('samples');
+  if (!chosen && !children) return null;
 
   return (
     <View style={styles.bar}>
       {children}
-      <Button
-        variant={chosen ? 'primary' : 'secondary'}
-        label={chosen ? t('picker.use', { name: chosen.name }) : t('picker.choose')}
-        disabled={!chosen}
-        testID="use-sample"
-        style={styles.button}
-        onPress={() => chosen && onUse(chosen)}
-      />
+      {chosen && (
+        <Button
+          variant="primary"
+          label={t('picker.use', { name: chosen.name })}
+          testID="use-sample"
+          style={styles.button}
+          onPress={() => onUse(chosen)}
+        />
+      )}
     </View>
   );
 }

@@ -7,16 +7,18 @@ import { StyleSheet } from 'react-native';
 
 import { usePlayer, usePlayStatus } from '../../../studio/usePlayer.ts';
 import type { OpenSong } from '../../../sync/types.ts';
+import { Button } from '../../../ui/Button.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { colors, radius } from '../../../ui/theme.ts';
 
 interface Props {
   openSong: OpenSong;
   samplerId: string;
+  iconOnly: boolean;
 }
 
 /** Stops the song, or loops the first pattern in which the sampler plays. */
-export function LoopButton({ openSong, samplerId }: Props): ReactNode {
+export function LoopButton({ openSong, samplerId, iconOnly }: Props): ReactNode {
   const { t } = useTranslation('samples');
   const player = usePlayer();
   const isStopped = usePlayStatus(openSong.id) === 'stopped';
@@ -30,16 +32,18 @@ export function LoopButton({ openSong, samplerId }: Props): ReactNode {
     player.play({ id: openSong.id, kind: 'song', getSong, range });
   }
 
-  return (
-    <IconButton
-      icon={isStopped ? Repeat : Square}
-      label={t(isStopped ? 'picker.playLoop' : 'picker.stopLoop')}
-      style={styles.button}
-      onPress={isStopped ? play : player.stop}
-    />
+  const action = isStopped
+    ? { icon: Repeat, label: t('picker.playLoop'), onPress: play }
+    : { icon: Square, label: t('picker.stopLoop'), onPress: player.stop };
+
+  return iconOnly ? (
+    <IconButton style={styles.square} {...action} />
+  ) : (
+    <Button style={styles.wide} {...action} />
   );
 }
 
 const styles = StyleSheet.create({
-  button: { width: 50, height: 50, borderRadius: radius.lg, backgroundColor: colors.line },
+  wide: { flex: 1 },
+  square: { width: 50, height: 50, borderRadius: radius.lg, backgroundColor: colors.line },
 });

@@ -61,7 +61,7 @@ export function SwapSound({ openSong, samplerId }: Props): ReactNode {
         onPress={tryOut}
       />
       <ChoiceBar chosen={tried} onUse={swap}>
-        <LoopButton openSong={openSong} samplerId={samplerId} />
+        <LoopButton openSong={openSong} samplerId={samplerId} iconOnly={tried !== undefined} />
       </ChoiceBar>
     </>
   );

@@ -12,11 +12,10 @@ import type { PickedWav } from './pickWav.ts';
 
 interface Props {
   wav: PickedWav;
-  isLocked: boolean;
   onChooseAnother: () => void;
 }
 
-export function FileCard({ wav: { fileName, pcm }, isLocked, onChooseAnother }: Props): ReactNode {
+export function FileCard({ wav: { fileName, pcm }, onChooseAnother }: Props): ReactNode {
   const { t } = useTranslation('samples');
 
   const facts = [
@@ -36,7 +35,7 @@ export function FileCard({ wav: { fileName, pcm }, isLocked, onChooseAnother }: 
             icon={FolderOpen}
             color="quiet"
             label={t('upload.chooseAnother')}
-            disabled={isLocked}
+
             onPress={onChooseAnother}
           />
         }

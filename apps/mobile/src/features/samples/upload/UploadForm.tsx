@@ -55,7 +55,7 @@ export function UploadForm({ wav, onChooseAnother }: Props): ReactNode {
   return (
     <SampleForm
       details={suggestDetails(wav.fileName, wav.basePitch)}
-      heading={<FileCard wav={wav} isLocked={isSending} onChooseAnother={onChooseAnother} />}
+      heading={<FileCard wav={wav} onChooseAnother={onChooseAnother} />}
       status={status}
       submitLabel={t(canResume ? 'upload.resume' : 'upload.submit')}
       onSubmit={send}

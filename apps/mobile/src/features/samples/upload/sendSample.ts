@@ -15,7 +15,7 @@ interface Unfinished {
 }
 
 interface Sending {
-  wav: PickedWav;
+  wav: Pick<PickedWav, 'fileKey' | 'bytes'>;
   details: SampleDetails;
   onProgress: (fraction: number) => void;
   signal: AbortSignal;
