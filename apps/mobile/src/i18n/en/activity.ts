@@ -1,5 +1,3 @@
-import type { NumericField } from '../formatField.ts';
-
 export const activity = {
   title: 'Activity',
   tabs: { edits: 'Edits', versions: 'Versions' },
@@ -97,7 +95,7 @@ export const activity = {
     velocity: 'velocity',
     pitchOffset: 'pitch',
     roll: 'roll',
-  } satisfies Record<NumericField, string>,
+  },
 
   and: '{{most}} and {{last}}',
   dismiss: 'Dismiss',
