@@ -6,7 +6,7 @@ type OpenPhone = (launch?: { signedInAs?: SignIn; link?: string }) => Promise<Pa
 
 export const test = base.extend<{ openPhone: OpenPhone }>({
   /** Each call starts the app on another phone, with storage of its own. */
-  async openPhone({ browser, baseURL = '' }, provide) {
+  async openPhone({ browser, baseURL }, provide) {
     const phones: BrowserContext[] = [];
 
     await provide(async ({ signedInAs, link = '' } = {}) => {
@@ -14,7 +14,7 @@ export const test = base.extend<{ openPhone: OpenPhone }>({
         ? [{ name: SIGN_IN_KEY, value: JSON.stringify(signedInAs) }]
         : [];
       const phone = await browser.newContext({
-        storageState: { cookies: [], origins: [{ origin: baseURL, localStorage }] },
+        storageState: { cookies: [], origins: [{ origin: String(baseURL), localStorage }] },
       });
       phones.push(phone);
 

@@ -39,9 +39,7 @@ export function ListRow({
       {Icon && <Icon color={colors[color]} size={size.icon} />}
       {leading}
       <View style={styles.texts}>
-        <Text color={color} numberOfLines={2}>
-          {title}
-        </Text>
+        <Text color={color}>{title}</Text>
         {typeof subtitle === 'string' ? (
           <Text variant="detail" color="quiet">
             {subtitle}

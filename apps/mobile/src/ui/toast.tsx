@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { toast, Toaster } from 'sonner-native';
 
 import type { Action } from './action.ts';
+import { Button } from './Button.tsx';
 import { colors, radius, space, typography } from './theme.ts';
 
 const GLANCE_MS = 3000;
