@@ -1,15 +1,11 @@
-import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
-
 import { toneAt } from '@stepjam/core/test/wavParts';
-import { createEncoder } from 'wasm-media-encoders';
+import { createOggEncoder } from 'wasm-media-encoders';
 
-const ENCODER_FILE = createRequire(import.meta.url).resolve('wasm-media-encoders/wasm/ogg');
 const SAMPLE_RATE_HZ = 48_000;
 
 /** A tone as a real Ogg Vorbis file, made by the encoder that the app uses. */
 export async function encodeOgg(seconds: number): Promise<Buffer> {
-  const encoder = await createEncoder('audio/ogg', await readFile(ENCODER_FILE));
+  const encoder = await createOggEncoder();
   encoder.configure({ sampleRate: SAMPLE_RATE_HZ, channels: 2, vbrQuality: 5 });
 
   const channels = [0, 1].map((channel) =>

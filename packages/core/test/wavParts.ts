@@ -9,7 +9,7 @@ export interface ToneFormat {
 
 type Part = Uint8Array | string;
 
-export const TONE_HZ = 440;
+const TONE_HZ = 440;
 const TONE_SECONDS = 0.05;
 const PCM_TAG = 1;
 const EXTENSIBLE_TAG = 0xfffe;
@@ -68,7 +68,7 @@ export function zeros(length: number): Uint8Array<ArrayBuffer> {
   return new Uint8Array(length);
 }
 
-export function uint16(value: number): Uint8Array {
+function uint16(value: number): Uint8Array {
   return Uint8Array.of(value, value >> 8);
 }
 

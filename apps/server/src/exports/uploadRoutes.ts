@@ -14,7 +14,10 @@ export function registerExportUploadRoutes(app: App, dependencies: ExportDepende
 
   app.head(
     '/exports/:id/content',
-    { schema: { summary: "Learn where to resume an export's upload", params: exportParamsSchema } },
+    {
+      config: { swagger: { exposeHeadRoute: true } },
+      schema: { summary: "Learn where to resume an export's upload", params: exportParamsSchema },
+    },
     async (request, reply) => {
       const { userId } = callerOf(request);
       const offset = await database.asUser(userId, (tx) =>

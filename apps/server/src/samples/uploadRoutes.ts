@@ -49,7 +49,10 @@ export function registerSampleUploadRoutes(app: App, dependencies: SampleDepende
 
   app.head(
     '/samples/:id/content',
-    { schema: { summary: "Learn where to resume a sample's upload", params: sampleParamsSchema } },
+    {
+      config: { swagger: { exposeHeadRoute: true } },
+      schema: { summary: "Learn where to resume a sample's upload", params: sampleParamsSchema },
+    },
     async (request, reply) => {
       const upload = await uploadOf(callerOf(request).userId, request.params.id);
       return reply.headers(offsetHeaders(resumeOffset(upload))).send();

@@ -8,7 +8,7 @@ import { openFile } from '../storage/storage.ts';
 import { discardUpload, lockUploader, type Upload } from './upload.ts';
 
 /** Reads the staged chunks as one file, from the start each time it is called. */
-export type ReadUpload = () => AsyncIterable<Buffer>;
+type ReadUpload = () => AsyncIterable<Buffer>;
 
 /** What makes a whole upload a sample or an export. `inspect` and `record` refuse by ApiError. */
 export interface Destination<Facts> {
