@@ -8,7 +8,7 @@ import { migrate, MIGRATIONS_DIRECTORY } from '../src/db/migrate.ts';
 import { createLogger } from '../src/monitoring/logger.ts';
 import { databaseExists, urlOfDatabase, withCluster } from './cluster.ts';
 
-export interface ThrowawayDatabase {
+interface ThrowawayDatabase {
   url: string;
   drop(): Promise<void>;
 }

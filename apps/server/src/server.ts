@@ -2,6 +2,7 @@ import { buildApp } from './app.ts';
 import { migrate } from './db/migrate.ts';
 import { closeDependencies, openDependencies, type Dependencies } from './dependencies.ts';
 import type { App } from './http/createHttpApp.ts';
+import { drainOnClose } from './http/drainOnClose.ts';
 import { startWorker } from './jobs/startWorker.ts';
 import { createProgressBar } from './library/progressBar.ts';
 import { seedLibrary } from './library/seedLibrary.ts';
@@ -9,7 +10,7 @@ import type { Logger } from './monitoring/logger.ts';
 import { collectMetrics, createMetricsApp } from './monitoring/metrics.ts';
 import type { Settings } from './settings.ts';
 
-const SWEEP_EVERY_MS = 50;
+const DRAIN_TIMEOUT_MS = 10_000;
 
 export interface Server {
   app: App;
@@ -32,6 +33,7 @@ export async function createServer(settings: Settings, logger: Logger): Promise<
   });
 
   const { app, jobs } = await buildApp(dependencies);
+  drainOnClose(app, DRAIN_TIMEOUT_MS);
   const worker = await startWorker(jobs, database.pool, logger);
 
   const metricsApp = createMetricsApp(metrics);
@@ -47,11 +49,7 @@ export async function createServer(settings: Settings, logger: Logger): Promise<
     },
 
     async close() {
-      // Node closes only the connections that are idle now, and would keep the others alive.
-      const sweep = setInterval(() => app.server.closeIdleConnections(), SWEEP_EVERY_MS);
       await Promise.all([app.close(), metricsApp.close(), worker.stop()]);
-      clearInterval(sweep);
-
       await closeDependencies(dependencies);
     },
   };

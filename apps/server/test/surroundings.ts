@@ -10,7 +10,7 @@ import { copyLibraryAudio, SEEDED } from './seededTemplate.ts';
 export type Variables = Record<string, string>;
 
 /** A database, a media folder and a mail inbox, which any number of servers can share. */
-export interface Surroundings {
+interface Surroundings {
   databaseUrl: string;
   inboxUrl: string;
   /** The settings for one more server, on a free port unless `PORT` is given. */

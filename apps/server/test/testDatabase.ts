@@ -6,7 +6,7 @@ import { uniqueEmail } from './testClient.ts';
 
 const POOL_SIZE = 5;
 
-export interface TestDatabase {
+interface TestDatabase {
   readonly url: string;
   readonly database: Database;
   /** Returns the new user's id. */

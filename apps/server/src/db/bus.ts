@@ -8,7 +8,7 @@ import { openNotifications } from './notifications.ts';
 
 const envelopeSchema = z.object({ sender: z.string(), channel: z.string(), message: z.unknown() });
 
-export interface Channel<Message> {
+interface Channel<Message> {
   /**
    * Tells the other server processes, in under 8,000 bytes. Call it after the commit. It never
    * rejects: what cannot be sent now is sent once the database is back.

@@ -13,7 +13,7 @@ interface Rate {
   perSeconds: number;
 }
 
-export interface RateLimit {
+interface RateLimit {
   /** Rejects with a 429, which says how long to wait, once the key has spent its points. */
   consume(key: string, points?: number): Promise<void>;
 }

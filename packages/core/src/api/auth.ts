@@ -23,7 +23,7 @@ export const passwordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWO
 export const displayNameSchema = lineOfText(MAX_DISPLAY_NAME_LENGTH);
 
 /** The secret part of a sign-in or invitation link. */
-export const linkTokenSchema = z.string().trim().min(1).max(MAX_TOKEN_LENGTH);
+const linkTokenSchema = z.string().trim().min(1).max(MAX_TOKEN_LENGTH);
 
 /** The mail shows the code in two groups, so spaces and hyphens are ignored. */
 export const signInCodeSchema = z

@@ -21,7 +21,7 @@ const COMMON_ERROR_CODES = [
   'internal_error',
 ] as const;
 
-export const ERROR_CODES = [
+const ERROR_CODES = [
   ...COMMON_ERROR_CODES,
   ...AUTH_ERROR_CODES,
   ...INVITATION_ERROR_CODES,
