@@ -37,6 +37,17 @@ test('a chosen drum becomes the selected track', async () => {
   expect(screen.queryByTestId('sample-picker')).not.toBeOnTheScreen();
 });
 
+test('hearing a drum and adding it leaves the loop playing', async () => {
+  await openBeat();
+  await tap('Play');
+  await openDrumPicker();
+
+  await tap(/^909 Kick,/);
+  await tap('Use 909 Kick');
+
+  expect(await screen.findByRole('button', { name: 'Stop' })).toBeOnTheScreen();
+});
+
 test('one of my uploads can be added to a song', async () => {
   const { creator, savedSong } = await openBeat();
   const { id: sampleId } = await uploadSample(creator, { name: 'Doorbell' });

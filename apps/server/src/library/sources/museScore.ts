@@ -1,13 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
-import {
-  type BasicSoundBank,
-  InterpolationTypes,
-  MIDIControllers,
-  SoundBankLoader,
-  SpessaSynthProcessor,
-} from 'spessasynth_core';
+import type { BasicSoundBank } from 'spessasynth_core';
 
 import { MAX_SECONDS, SAMPLE_RATE, toFrames } from '../signal/signal.ts';
 import type { Recording, Source } from './source.ts';
@@ -27,6 +21,9 @@ interface Keystroke {
 }
 
 export async function loadSoundBank(): Promise<BasicSoundBank> {
+  // Imported only for a build, since it would slow every later start of the server.
+  const { SoundBankLoader } = await import('spessasynth_core');
+
   const file = await readFile(require.resolve(SOUND_BANK));
   return SoundBankLoader.fromArrayBuffer(new Uint8Array(file).buffer);
 }
@@ -36,6 +33,8 @@ async function play(soundBank: BasicSoundBank, keystroke: Keystroke): Promise<Re
   const preset = soundBank.presets.find(({ name }) => name === keystroke.presetName);
   if (!preset) throw new Error(`The sound bank has no preset named ${keystroke.presetName}`);
 
+  const { InterpolationTypes, MIDIControllers, SpessaSynthProcessor } =
+    await import('spessasynth_core');
   const synth = new SpessaSynthProcessor(SAMPLE_RATE, { effectsEnabled: false });
   await synth.ready;
   synth.soundBankManager.addSoundBank(soundBank, 'main');
