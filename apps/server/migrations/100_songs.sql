@@ -1,16 +1,20 @@
 create type song_visibility as enum ('public', 'private');
 
+-- Domains rather than table constraints, which PostgreSQL would prepare anew for every edit.
+create domain song_title as text check (char_length(value) between 1 and 60);
+create domain tempo as integer check (value between 40 and 240);
+create domain swing_percent as integer check (value between 0 and 75);
 create domain fraction as double precision check (value between 0 and 1);
 
 create table songs (
   id uuid primary key,
   owner_id uuid not null references users on delete cascade,
   visibility song_visibility not null,
-  title text not null check (char_length(title) between 1 and 60),
-  bpm integer not null check (bpm between 40 and 240),
-  swing integer not null check (swing between 0 and 75),
+  title song_title not null,
+  bpm tempo not null,
+  swing swing_percent not null,
   master_volume fraction not null,
-  delay_steps integer not null check (delay_steps between 1 and 8),
+  delay_steps integer not null,
   delay_feedback fraction not null,
   reverb_size fraction not null,
 

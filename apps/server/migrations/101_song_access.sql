@@ -48,6 +48,28 @@ return coalesce(song_standing(song, current_user_id()) in ('creator', 'invited',
 create function is_song_creator(song uuid) returns boolean language sql stable
 return coalesce(song_standing(song, current_user_id()) = 'creator', false);
 
+-- A song has up to 57,000 rows, too many to check access for each. So a transaction opens one song,
+-- which checks it once, and the policies on a song's parts compare each row with the outcome. Until
+-- then they show nothing. Call it after `act_as`.
+create function open_song(song uuid, out standing song_standing) language plpgsql as $$
+begin
+  standing = song_standing(song, current_user_id());
+  perform set_config('stepjam.song_id', song::text, true),
+          set_config('stepjam.standing', coalesce(standing::text, ''), true);
+end $$;
+
+create function song_opened_as(variadic standings text[]) returns uuid language sql stable
+return case
+  when current_setting('stepjam.standing', true) = any(standings)
+  then current_setting('stepjam.song_id')::uuid
+end;
+
+create function readable_song() returns uuid language sql stable
+return song_opened_as('creator', 'invited', 'joined', 'visitor', 'removed');
+
+create function editable_song() returns uuid language sql stable
+return song_opened_as('creator', 'invited', 'joined', 'visitor');
+
 alter table songs enable row level security;
 grant select, insert on songs to stepjam_user;
 grant update (
@@ -55,13 +77,14 @@ grant update (
   version, revision, thumbnail, last_editor_id, version_before_last_editor, updated_at, deleted_at
 ) on songs to stepjam_user;
 
--- The first half spares a list of public songs one function call a row.
+-- The last line alone would do. The first two spare a look-up for each row of a list, and each edit.
 create policy readers on songs for select using (
   (visibility = 'public' and deleted_at is null and current_user_id() is not null)
+  or id = readable_song()
   or can_read_song(id)
 );
 create policy creators on songs for insert with check (owner_id = current_user_id());
-create policy editors on songs for update using (can_edit_song(id)) with check (true);
+create policy editors on songs for update using (id = editable_song());
 
 -- A policy cannot tell one column from another.
 create function require_song_creator() returns trigger language plpgsql as $$

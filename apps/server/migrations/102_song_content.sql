@@ -1,20 +1,10 @@
--- Checking access once a row is 16 times slower on a large song. So a transaction opens one song,
--- and the policies on a song's parts compare each row with a sub-select, which runs only once.
-create function open_song(song uuid) returns text language sql
-return set_config('stepjam.song_id', song::text, true);
-
-create function opened_song() returns uuid language sql stable
-return nullif(current_setting('stepjam.song_id', true), '')::uuid;
-
-create function readable_song() returns uuid language sql stable
-return case when can_read_song(opened_song()) then opened_song() end;
-
-create function editable_song() returns uuid language sql stable
-return case when can_edit_song(opened_song()) then opened_song() end;
+create domain pattern_number as smallint check (value between 1 and 8);
+create domain step_number as smallint check (value between 0 and 127);
+create domain midi_number as smallint check (value between 0 and 127);
 
 create table patterns (
   song_id uuid not null references songs on delete cascade,
-  index smallint not null check (index between 1 and 8),
+  index pattern_number not null,
   length_measures smallint not null check (length_measures in (1, 2, 4, 8)),
   primary key (song_id, index)
 );
@@ -40,7 +30,7 @@ create table samplers (
   lp_res fraction not null,
   hp_cutoff double precision not null,
   hp_res fraction not null,
-  root_note smallint not null check (root_note between 0 and 127),
+  root_note midi_number not null,
   mode musical_mode not null,
   trim_start fraction not null,
   trim_end fraction not null,
@@ -64,11 +54,11 @@ create index on samplers (id);
 create table notes (
   song_id uuid not null,
   sampler_id uuid not null,
-  pattern smallint not null check (pattern between 1 and 8),
-  step smallint not null check (step between 0 and 127),
-  pitch smallint not null check (pitch between 0 and 127),
+  pattern pattern_number not null,
+  step step_number not null,
+  pitch midi_number not null,
   length_steps smallint not null,
-  velocity smallint not null,
+  velocity midi_number not null,
   roll smallint not null,
   pitch_offset double precision not null,
   overrides jsonb,

@@ -20,9 +20,7 @@ create table edits (
 
 -- What happened while a song was private stays with its creator and the people they invited.
 create function privately_readable_song() returns uuid language sql stable
-return case
-  when song_standing(opened_song(), current_user_id()) in ('creator', 'invited') then opened_song()
-end;
+return song_opened_as('creator', 'invited');
 
 alter table edits enable row level security;
 grant select, insert on edits to stepjam_user;

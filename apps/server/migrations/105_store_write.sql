@@ -21,16 +21,16 @@ begin
     return false;
   end if;
 
-  perform act_as(person), open_song(song);
+  perform act_as(person);
 
-  if song_standing(song, person) is distinct from assumed_standing then
+  if open_song(song) is distinct from assumed_standing then
     return false;
   end if;
 
   update songs
   set revision = (write ->> 'revision')::uuid,
     version = version + edit_count,
-    thumbnail = write -> 'thumbnail',
+    thumbnail = coalesce(write -> 'thumbnail', thumbnail),
     updated_at = case when edit_count > 0 then written_at else updated_at end,
     last_editor_id = case when edit_count > 0 then person else last_editor_id end,
     version_before_last_editor = case

@@ -32,7 +32,7 @@ const RULES: Record<Need, { allowed: ReaderStanding[]; refusal: string }> = {
  */
 export async function requireAccess(tx: Tx, songId: string, need: Need): Promise<ReaderStanding> {
   const { rows } = await sql<{ standing: Standing | null }>`
-    select song_standing(${songId}, current_user_id()) as standing, open_song(${songId})
+    select open_song(${songId}) as standing
   `.execute(tx);
 
   const standing = rows[0]?.standing;

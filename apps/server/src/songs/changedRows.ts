@@ -1,4 +1,4 @@
-import type { Note, Song } from '@stepjam/core/song';
+import { noteAt, type Note, type NotePlace, type Song } from '@stepjam/core/song';
 
 /** Column names and their values. */
 type Row = Record<string, unknown>;
@@ -10,7 +10,11 @@ export type ChangedRows = Record<string, Row | Row[] | string[]>;
  * The rows to write so that the stored song goes from `before` to `after`, or with no `before` all
  * of them. A changed note or slot is listed both as old and as new, and so is replaced.
  */
-export function changedRows(before: Song | undefined, after: Song): ChangedRows {
+export function changedRows(
+  before: Song | undefined,
+  after: Song,
+  changedNotes: NotePlace[],
+): ChangedRows {
   const toRow = (fields: object): Row => toColumns({ ...fields, songId: after.id });
   const oldSamplers = valuesNotIn(before?.samplers, after.samplers);
 
@@ -18,8 +22,8 @@ export function changedRows(before: Song | undefined, after: Song): ChangedRows 
     patterns: valuesNotIn(after.patterns, before?.patterns).map(toRow),
     old_samplers: oldSamplers.map(({ id }) => id).filter((id) => !after.samplers.has(id)),
     samplers: valuesNotIn(after.samplers, before?.samplers).map(toRow),
-    old_notes: notesNotIn(before, after).map(toNoteKey),
-    notes: notesNotIn(after, before).map((note) => toNoteRow(after.id, note)),
+    old_notes: notesAt(before, changedNotes).map(toNoteKey),
+    notes: notesAt(after, changedNotes).map((note) => toNoteRow(after.id, note)),
     old_slots: valuesNotIn(before?.slots, after.slots).map(({ id }) => id),
     slots: valuesNotIn(after.slots, before?.slots).map(toRow),
   };
@@ -40,14 +44,8 @@ function valuesNotIn<K, V>(these?: ReadonlyMap<K, V>, those?: ReadonlyMap<K, V>)
   return values;
 }
 
-function notesNotIn(song?: Song, other?: Song): Note[] {
-  const notes: Note[] = [];
-
-  song?.tracks.forEach((track, key) => {
-    const otherTrack = other?.tracks.get(key);
-    if (track !== otherTrack) notes.push(...valuesNotIn(track, otherTrack));
-  });
-  return notes;
+function notesAt(song: Song | undefined, places: NotePlace[]): Note[] {
+  return song ? places.flatMap((place) => noteAt(song, place) ?? []) : [];
 }
 
 function toNoteKey({ samplerId, pattern, step, pitch }: Note): Row {

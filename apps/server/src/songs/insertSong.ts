@@ -1,5 +1,5 @@
 import { MAX_SONGS_PER_USER, type Visibility } from '@stepjam/core/api/songs';
-import type { Song } from '@stepjam/core/song';
+import { toContent, type Song } from '@stepjam/core/song';
 import { sql } from 'kysely';
 
 import type { Tx } from '../db/database.ts';
@@ -40,7 +40,7 @@ export async function fillSong(tx: Tx, inserted: Song, filled: Song): Promise<vo
 }
 
 async function storeContent(tx: Tx, before: Song | undefined, after: Song): Promise<void> {
-  const rows = JSON.stringify(changedRows(before, after));
+  const rows = JSON.stringify(changedRows(before, after, toContent(after).notes));
   await requireAccess(tx, after.id, 'manage');
   await sql`select store_content(${after.id}, ${rows})`.execute(tx);
 }

@@ -126,6 +126,19 @@ describe('undo', () => {
     expect([reply.version, await getSteps(song)]).toEqual([4, [0]]);
   });
 
+  test('leaves a note that a friend has erased and drawn again, and says so', async () => {
+    const song = await startSong(server);
+    await fromPhone(song, [edit(1, createNote(kickAt(0)), createNote(kickAt(4)))]);
+    await sendEdits(await inviteFriend(server, song), song, [
+      deleteNote(kickAt(0)),
+      createNote(kickAt(0)),
+    ]);
+
+    const { refused } = await fromPhone(song, [undo(2, 1)]);
+
+    expect([refused, await getSteps(song)]).toEqual([[{ seq: 2, code: 'changed_since' }], [0]]);
+  });
+
   test("of my duplicate leaves a friend's note", async () => {
     const song = await startSong(server);
     await sendEdit(await inviteFriend(server, song), song, createNote(kickAt(0)));

@@ -1,3 +1,5 @@
+import type { Writable } from 'node:stream';
+
 import type { ServerMessage } from '@stepjam/core/api/socket';
 import type { WebSocket } from 'ws';
 
@@ -16,7 +18,7 @@ export function encode(message: ServerMessage): string {
 }
 
 /** `onEnd` is called once, without waiting for the phone to acknowledge a close. */
-export function createConnection(socket: WebSocket, onEnd: () => void): Connection {
+export function createConnection(socket: WebSocket, tcp: Writable, onEnd: () => void): Connection {
   let hasAnswered = true;
   let hasEnded = false;
 
@@ -41,8 +43,14 @@ export function createConnection(socket: WebSocket, onEnd: () => void): Connecti
       if (hasEnded) return;
 
       // The phone will reconnect and catch up, so nothing is lost with the buffer.
-      if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
-      else socket.send(encoded);
+      if (socket.bufferedAmount > MAX_BUFFERED_BYTES) return socket.terminate();
+
+      // Edits that were committed together leave in one packet, with one system call.
+      if (!tcp.writableCorked) {
+        tcp.cork();
+        queueMicrotask(() => tcp.uncork());
+      }
+      socket.send(encoded);
     },
 
     close(code) {

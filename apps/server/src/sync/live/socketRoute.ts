@@ -46,8 +46,8 @@ export async function registerSocketRoute(
   const maxSockets = Math.ceil(MAX_SOCKETS_PER_USER * settings.rateLimitMultiplier);
   const admissions = new WeakMap<FastifyRequest, Admission>();
 
-  function join(socket: WebSocket, admission: Admission): void {
-    const connection = createConnection(socket, () => {
+  function join(socket: WebSocket, request: FastifyRequest, admission: Admission): void {
+    const connection = createConnection(socket, request.socket, () => {
       clearInterval(heartbeatTimer);
       rooms.remove(member);
       presence.update(member);
@@ -104,7 +104,9 @@ export async function registerSocketRoute(
     (socket, request) => {
       const admission = admissions.get(request);
       // Counted again, since sockets that are opened together all pass the first count.
-      if (admission && rooms.socketCountOf(admission.userId) < maxSockets) join(socket, admission);
+      const isAdmitted = admission && rooms.socketCountOf(admission.userId) < maxSockets;
+
+      if (isAdmitted) join(socket, request, admission);
       else socket.close(CLOSE_CODES.overLimit);
     },
   );

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Edit, EditKind, LoggedEdit, Refusal } from '@stepjam/core/api/sync';
-import { applyChanges, applyEdit, invert, type AppliedChange } from '@stepjam/core/song';
+import {
+  applyChanges,
+  applyEdit,
+  invert,
+  type AppliedChange,
+  type Change,
+} from '@stepjam/core/song';
 
 import { ApiError } from '../../http/ApiError.ts';
 import type { Standing } from '../../songs/access.ts';
@@ -20,11 +26,17 @@ export interface Sender extends ClientProgress {
   standing: Standing;
 }
 
+export interface Inverse {
+  changes: Change[];
+  /** False if some of it was left out, to spare someone else's later work. */
+  isWhole: boolean;
+}
+
 export interface Write {
   kind: EditKind;
   edits: readonly Edit[];
-  /** What the earlier edits that these undo really did, by seq. */
-  undone?: ReadonlyMap<number, AppliedChange[]>;
+  /** Of the edits of earlier requests that these undo, by seq. */
+  inverses?: ReadonlyMap<number, Inverse>;
 }
 
 /** What a write comes to, provided that `before` and `senderBefore` are still true. */
@@ -44,19 +56,26 @@ export interface Plan {
 export function planWrite(before: SongState, sender: Sender, write: Write): Plan {
   const { userId, clientId } = sender;
   const ts = new Date().toISOString();
-  const appliedBySeq = new Map(write.undone);
+  const appliedBySeq = new Map<number, AppliedChange[]>();
   const refusals = [...sender.refused];
   const logged: LoggedEdit[] = [];
   let { song, version } = before;
   let { lastSeq } = sender;
   let changeCount = 0;
 
+  function inverseOf(seq: number): Inverse {
+    return (
+      write.inverses?.get(seq) ?? { changes: invert(appliedBySeq.get(seq) ?? []), isWhole: true }
+    );
+  }
+
   for (const { seq, changes, undoes } of write.edits) {
     if (seq <= lastSeq) continue;
     lastSeq = seq;
 
     const kind = undoes ? 'undo' : write.kind;
-    const wanted = undoes ? invert(appliedBySeq.get(undoes) ?? []) : changes;
+    const inverse = undoes ? inverseOf(undoes) : undefined;
+    const wanted = inverse?.changes ?? changes;
     const result = kind === 'edit' ? applyEdit(song, wanted) : applyChanges(song, wanted);
     if (result.isErr()) {
       refusals.push({ seq, code: result.error });
@@ -64,7 +83,9 @@ export function planWrite(before: SongState, sender: Sender, write: Write): Plan
     }
 
     const { applied, skipped } = result.value;
-    refusals.push(...skipped.map((code) => ({ seq, code })));
+    const codes = new Set(skipped);
+    if (inverse && !inverse.isWhole) codes.add('changed_since');
+    for (const code of codes) refusals.push({ seq, code });
     if (applied.length === 0) continue;
 
     changeCount += applied.length;

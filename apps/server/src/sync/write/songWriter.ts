@@ -80,12 +80,10 @@ export function createSongWriter(dependencies: WriterDependencies): SongWriter {
     const plans = state ? quickWrites.plan(state, requests) : [];
     if (plans.length === 0) return false;
 
-    const storedCount = await groupCommit(plans);
-    for (const plan of plans.slice(0, storedCount)) {
-      handleCommitted(plan);
-      queue.shift()?.resolve(plan);
-    }
-    return storedCount === plans.length;
+    const stored = plans.slice(0, await groupCommit(plans));
+    handleCommitted(stored);
+    for (const plan of stored) queue.shift()?.resolve(plan);
+    return stored.length === plans.length;
   }
 
   async function writeFirstUnderLock(queue: Waiting[]): Promise<void> {
@@ -96,18 +94,23 @@ export function createSongWriter(dependencies: WriterDependencies): SongWriter {
       const { plan, versionDueAtMs } = await database.asUser(first.request.userId, (tx) =>
         writeUnderLock(tx, songCache, first.request),
       );
-      handleCommitted(plan, versionDueAtMs);
+      handleCommitted([plan], versionDueAtMs);
       first.resolve(plan);
     } catch (error) {
       first.reject(error);
     }
   }
 
-  function handleCommitted(plan: Plan, versionDueAtMs?: number): void {
-    songCache.remember(plan.after);
-    quickWrites.remember(plan, versionDueAtMs);
-    editCounter.inc(plan.logged.length);
-    broadcaster.broadcast(plan.after.song.id, plan.logged);
+  function handleCommitted(plans: Plan[], versionDueAtMs?: number): void {
+    const state = plans.at(-1)?.after;
+    if (!state) return;
+
+    songCache.remember(state);
+    for (const plan of plans) quickWrites.remember(plan, versionDueAtMs);
+
+    const edits = plans.flatMap(({ logged }) => logged);
+    editCounter.inc(edits.length);
+    broadcaster.broadcast(state.song.id, edits);
   }
 
   return {

@@ -1,5 +1,11 @@
 import { MAX_CHANGES_IN_ACTIVITY } from '@stepjam/core/api/history';
-import type { AppliedChange } from '@stepjam/core/song';
+import type { LoggedEdit } from '@stepjam/core/api/sync';
+import {
+  STEPS_PER_MEASURE,
+  parseNoteKey,
+  type AppliedChange,
+  type NotePlace,
+} from '@stepjam/core/song';
 import { sql } from 'kysely';
 import type { Pool } from 'pg';
 
@@ -30,6 +36,11 @@ export async function storePlans(pool: Pool, plans: Plan[]): Promise<boolean[]> 
 
 /** The argument of the SQL function `store_write`. */
 function toArgument({ before, after, senderBefore, senderAfter, ts, logged }: Plan): object {
+  const changedNotes = notesChangedBy(logged);
+  const mayLookDifferent =
+    before.song.samplers !== after.song.samplers ||
+    changedNotes.some(({ step }) => step < STEPS_PER_MEASURE);
+
   return {
     songId: after.song.id,
     userId: senderAfter.userId,
@@ -50,9 +61,15 @@ function toArgument({ before, after, senderBefore, senderAfter, ts, logged }: Pl
       changes,
       outline: changes.length > MAX_CHANGES_IN_ACTIVITY ? outlineOf(changes) : undefined,
     })),
-    thumbnail: thumbnailOf(after.song),
-    changed: changedRows(before.song, after.song),
+    thumbnail: mayLookDifferent ? thumbnailOf(after.song) : undefined,
+    changed: changedRows(before.song, after.song, changedNotes),
   };
+}
+
+function notesChangedBy(edits: LoggedEdit[]): NotePlace[] {
+  const changes = edits.flatMap((edit) => edit.changes).filter(({ entity }) => entity === 'note');
+  const keys = new Set(changes.map(({ entityId }) => entityId));
+  return [...keys].flatMap((key) => parseNoteKey(key) ?? []);
 }
 
 /** "Removed the kick" says more than its first 200 notes do, so notes go last. */

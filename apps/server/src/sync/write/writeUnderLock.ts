@@ -1,23 +1,15 @@
 import type { Edit, EditKind } from '@stepjam/core/api/sync';
-import type { AppliedChange, Change } from '@stepjam/core/song';
-import { sql } from 'kysely';
+import type { Change } from '@stepjam/core/song';
 
 import type { Tx } from '../../db/database.ts';
 import { saveAutomaticVersion } from '../../history/automaticVersions.ts';
+import { readInverses } from '../../history/undo.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import { lockSong, type Need } from '../../songs/access.ts';
 import type { SongCache, SongState } from '../../songs/songCache.ts';
 import { readClientProgress, type ClientKey } from '../clientProgress.ts';
-import { countChanges } from '../countChanges.ts';
-import { readEdits } from '../editLog.ts';
 import { withUsableSamples } from './namedSamples.ts';
-import {
-  MAX_APPLIED_CHANGES,
-  planWrite,
-  tooMuchAtOnce,
-  type Plan,
-  type Write,
-} from './planWrite.ts';
+import { planWrite, type Plan, type Write } from './planWrite.ts';
 import { storePlan } from './storePlans.ts';
 
 /** Edits from a phone's outbox. */
@@ -73,25 +65,10 @@ async function toWrite(tx: Tx, request: WriteRequest, state: SongState): Promise
     return { kind: request.kind, edits: [{ seq: 1, changes }] };
   }
 
+  const undoneSeqs = request.edits.flatMap(({ undoes }) => undoes ?? []);
   return {
     kind: 'edit',
     edits: await withUsableSamples(tx, request.songId, request.edits),
-    undone: await readUndone(tx, request),
+    inverses: await readInverses(tx, request, undoneSeqs),
   };
-}
-
-async function readUndone(tx: Tx, request: ClientRequest): Promise<Map<number, AppliedChange[]>> {
-  const { songId, userId, clientId } = request;
-  const seqs = request.edits.flatMap(({ undoes }) => undoes ?? []);
-  if (seqs.length === 0) return new Map();
-
-  const edits = await readEdits(tx, {
-    songId,
-    where: sql`user_id = ${userId} and client_id = ${clientId} and seq = any(${seqs})`,
-    maxEdits: seqs.length,
-    maxChanges: MAX_APPLIED_CHANGES,
-  });
-  if (countChanges(edits) >= MAX_APPLIED_CHANGES) throw tooMuchAtOnce();
-
-  return new Map(edits.map(({ seq, changes }) => [seq ?? 0, changes]));
 }
