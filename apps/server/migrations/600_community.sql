@@ -4,13 +4,15 @@ alter table songs
   -- not lift it to the top again.
   add listed_at timestamptz(3);
 
-create function list_song() returns trigger language plpgsql as $$
+create function list_song() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  new.listed_at = now();
-  return new;
+  update songs set listed_at = now() where id = new.id;
+  return null;
 end $$;
 
-create trigger list_song before insert or update of visibility on songs
+-- Any BEFORE trigger on songs would make PostgreSQL work out search_title again on every edit.
+create trigger list_song after insert or update of visibility on songs
 for each row when (new.visibility = 'public' and new.listed_at is null)
 execute function list_song();
 
