@@ -1,16 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { sampleDetailsSchema, type SampleDetails } from '@stepjam/core/api/samples';
 import { MAX_SAMPLE_NAME_LENGTH } from '@stepjam/core/samples';
 import { RANGES } from '@stepjam/core/song';
 import { useSelector } from '@tanstack/react-form';
 import type { ResultAsync } from 'neverthrow';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useNoteNames } from '../../i18n/useNoteNames.ts';
 import { useAppForm } from '../../ui/form/useAppForm.ts';
-import { useDiscardPrompt } from '../../ui/form/useDiscardPrompt.ts';
+import { useCloseWhenSaved } from '../../ui/form/useCloseWhenSaved.ts';
 import { RowGroup } from '../../ui/RowGroup.tsx';
 import { ScrollBody } from '../../ui/ScrollBody.tsx';
 import { SliderField } from '../../ui/SliderField.tsx';
@@ -33,7 +32,6 @@ interface Props {
 
 export function SampleForm({ details, heading, status, submitLabel, onSubmit }: Props): ReactNode {
   const { t } = useTranslation('samples');
-  const navigation = useNavigation();
   const { pitchName } = useNoteNames();
   const [isSaved, setIsSaved] = useState(false);
 
@@ -43,12 +41,7 @@ export function SampleForm({ details, heading, status, submitLabel, onSubmit }: 
   });
   const isChanged = useSelector(form.store, ({ isDefaultValue }) => !isDefaultValue);
   const isSubmitting = useSelector(form.store, (state) => state.isSubmitting);
-
-  // Leaves from an effect, by which time the prompt has stood down.
-  useDiscardPrompt(isChanged && !isSaved);
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  useCloseWhenSaved({ isChanged, isSaved });
 
   return (
     <>

@@ -1,1 +1,53 @@
-export const community = {};
+export const community = {
+  search: 'Search by title',
+  filters: { label: 'Show', all: 'All', song: 'Songs', render: 'Renders' },
+  kinds: { song: 'Song', render: 'Render' },
+  play: 'Play',
+  stop: 'Stop',
+  open: 'Open song',
+  options: 'Options for {{name}}',
+  remix: 'Remix',
+  remixDetail: 'Make it your own, in a private copy',
+  shareLink: 'Share link',
+  silent: '{{title}} has no notes yet',
+  empty: {
+    title: 'Nothing here yet',
+    message: 'Make a song public, or publish an export, and it shows up here for everyone.',
+  },
+  noMatch: { title: 'No titles match', message: 'Try fewer words.' },
+  report: {
+    actions: {
+      song: 'Report this song',
+      render: 'Report this render',
+      sample: 'Report this sample',
+      person: 'Report this person',
+    },
+    question: 'What is wrong with “{{name}}”?',
+    reasons: {
+      offensive: 'Offensive or hateful',
+      harassment: 'Harassment',
+      copyright: 'Uses someone else’s work',
+      spam: 'Spam',
+      other: 'Something else',
+    },
+    reasonMissing: 'Choose a reason.',
+    comment: 'Details (optional)',
+    commentInvalid: 'Use up to {{max}} characters.',
+    privacy: 'Only the people who run Stepjam see your report.',
+    submit: 'Send report',
+    sent: 'Report sent. Thank you.',
+  },
+  block: {
+    action: 'Block {{name}}',
+    title: 'Block {{name}}?',
+    message:
+      'You won’t see their songs, renders or samples in Community. They leave the songs you created, and can’t edit your public ones. You can undo this in Account.',
+    confirm: 'Block',
+    done: 'You blocked {{name}}',
+  },
+  blocked: {
+    unblock: 'Unblock',
+    emptyTitle: 'Nobody is blocked',
+    emptyMessage: 'You can block someone from Community, or from a song’s participants.',
+  },
+};

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../../account/useAccount.ts';
+import { useReportAndBlock } from '../../../account/useReportAndBlock.ts';
 import { deleteSample, updateSample } from '../../../api/samples.ts';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import type { MenuItem } from '../../../ui/prompts/MenuSheet.tsx';
@@ -20,8 +21,9 @@ export function SampleMenuButton({ sample }: { sample: Sample }): ReactNode {
   const { t } = useTranslation('samples');
   const { openMenu } = usePrompts();
   const { user } = useAccount();
-  const items = useOwnerItems(sample);
-  if (sample.ownerId !== user.id) return null;
+  const ownerItems = useOwnerItems(sample);
+  const listenerItems = useListenerItems(sample);
+  const items = sample.ownerId === user.id ? ownerItems : listenerItems;
 
   return (
     <IconButton
@@ -31,6 +33,14 @@ export function SampleMenuButton({ sample }: { sample: Sample }): ReactNode {
       onPress={() => openMenu({ title: sample.name, items })}
     />
   );
+}
+
+function useListenerItems({ id, name, ownerId, ownerName }: Sample): MenuItem[] {
+  const { reportItem, personItems } = useReportAndBlock();
+  const report = reportItem({ kind: 'sample', id, name });
+  if (ownerId === null || ownerName === null) return [report];
+
+  return [report, ...personItems({ id: ownerId, displayName: ownerName })];
 }
 
 function useOwnerItems({ id, name, shared }: Sample): MenuItem[] {

@@ -54,6 +54,6 @@ function useCommunitySamples(
     enabled,
   });
 
-  const loadMore = (): void => void fetchNextPage({ cancelRefetch: false });
+  const loadMore = (): void => void fetchNextPage();
   return { samples: data, error, refetch, loadMore: hasNextPage && !error ? loadMore : undefined };
 }

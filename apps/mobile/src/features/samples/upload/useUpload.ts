@@ -32,7 +32,7 @@ export function useUpload(wav: PickedWav): Upload {
 
   function finish(sample: Sample): void {
     rememberSample(account.queryClient, sample);
-    showToast(t('upload.done', { name: sample.name }));
+    showToast(t('upload.done', { name: sample.name }), { tone: 'success' });
   }
 
   function halt(cause: UploadFailure, name: string): void {
