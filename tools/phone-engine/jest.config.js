@@ -4,5 +4,7 @@ module.exports = {
   rootDir: '../../apps/mobile',
   roots: ['<rootDir>/src/audio', __dirname],
   setupFiles: [require.resolve('./jest.setup.ts'), require.resolve('./tape.ts')],
+  // Looking a global up through the sandbox is slow, and the tests do so for every sample.
+  sandboxInjectedGlobals: ['Math'],
   testTimeout: 300_000,
 };

@@ -27,7 +27,7 @@ export function createAudioFiles(fetch: typeof globalThis.fetch): AudioFiles {
 }
 
 /** Reads a `blob:` or a `file:` URI. */
-export async function readLocalFile(uri: string): Promise<ArrayBuffer> {
+async function readLocalFile(uri: string): Promise<ArrayBuffer> {
   const blob = resolveObjectURL(uri) ?? new Blob([await readFile(fileURLToPath(uri))]);
   return blob.arrayBuffer();
 }

@@ -8,14 +8,17 @@ export const audioEngine: AudioEngine = createEngine({
   createOfflineContext: (frames) => new OfflineAudioContext(2, frames, SAMPLE_RATE),
   decode: (file) => new OfflineAudioContext(2, 1, SAMPLE_RATE).decodeAudioData(file),
 
-  playFile(_context, uri) {
-    const audio = new Audio(uri);
+  playFile(_context, ogg) {
+    const audio = new Audio(URL.createObjectURL(new Blob([ogg], { type: 'audio/ogg' })));
     audio.autoplay = true;
 
     return {
-      hasEnded: () => audio.ended || audio.error !== null,
+      status() {
+        if (audio.error) return 'failed';
+        return audio.ended ? 'ended' : 'playing';
+      },
       stop: () => audio.pause(),
-      close: () => audio.removeAttribute('src'),
+      close: () => URL.revokeObjectURL(audio.src),
     };
   },
 });

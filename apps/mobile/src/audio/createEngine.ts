@@ -12,7 +12,7 @@ interface Implementation<Live, Offline> extends Pick<AudioEngine, 'decode'> {
   };
   createLiveContext: () => Live;
   createOfflineContext: (frames: number) => Offline;
-  playFile: (context: Live, uri: string) => FilePlayback;
+  playFile: (context: Live, ogg: ArrayBuffer) => FilePlayback;
 }
 
 export function createEngine<
@@ -32,7 +32,7 @@ export function createEngine<
   function createLiveContext(): LiveContext {
     const context = withFactories(implementation.createLiveContext());
     return Object.assign(context, {
-      playFile: (uri: string) => implementation.playFile(context, uri),
+      playFile: (ogg: ArrayBuffer) => implementation.playFile(context, ogg),
     });
   }
 

@@ -2,9 +2,10 @@ import { createActor, fromCallback } from 'xstate';
 import { createStore } from 'zustand/vanilla';
 
 import { createAudition } from './live/audition.ts';
+import { createOverlay } from './live/overlay.ts';
 import { startRun } from './live/run.ts';
 import type { Speaker } from './live/speaker.ts';
-import type { ObtainMedia } from './samples/obtainMedia.ts';
+import type { Media } from './samples/media.ts';
 import type { SampleBank } from './samples/sampleBank.ts';
 import { transportMachine, type MoveEvent } from './transportMachine.ts';
 import type { Playable, Player, PlayerState } from './types.ts';
@@ -12,7 +13,7 @@ import type { Playable, Player, PlayerState } from './types.ts';
 interface PlayerDependencies {
   speaker: Speaker;
   samples: SampleBank;
-  obtainMedia: ObtainMedia;
+  media: Media;
 }
 
 const INITIAL_STATE: PlayerState = {
@@ -29,6 +30,7 @@ export function createPlayer(dependencies: PlayerDependencies): Player {
   const { speaker, samples } = dependencies;
   const store = createStore(() => INITIAL_STATE);
   const audition = createAudition(speaker, samples);
+  const soundOver = createOverlay(speaker, samples);
 
   const run = fromCallback<MoveEvent, Playable>(({ input, sendBack, receive }) => {
     const running = startRun(input, { ...dependencies, getListening: store.getState }, sendBack);
@@ -44,6 +46,7 @@ export function createPlayer(dependencies: PlayerDependencies): Player {
 
   function silence(): void {
     audition.cancel();
+    void soundOver(null);
     speaker.stop();
   }
 
@@ -69,8 +72,11 @@ export function createPlayer(dependencies: PlayerDependencies): Player {
     },
 
     audition(song, notes) {
-      // A tap during a phone call still edits the song, and its silence needs no apology.
-      if (store.getState().status === 'stopped') audition.play(song, notes).catch(() => undefined);
+      if (store.getState().status === 'stopped') audition.play(song, notes).catch(staySilent);
+    },
+
+    soundOver(sample) {
+      soundOver(sample).catch(staySilent);
     },
 
     trySound(triedSound) {
@@ -79,3 +85,6 @@ export function createPlayer(dependencies: PlayerDependencies): Player {
     },
   };
 }
+
+/** The speaker refuses during a phone call. A tap still does its job, and needs no apology. */
+function staySilent(): void {}

@@ -1,7 +1,8 @@
 import type { AudioBuffer, Context } from './webAudio.ts';
 
 export interface FilePlayback {
-  hasEnded(): boolean;
+  /** A file that is not audio comes to have `failed`. */
+  status(): 'playing' | 'ended' | 'failed';
   stop(): void;
   /** Lets go of the file, a moment after `stop`. */
   close(): void;
@@ -11,8 +12,8 @@ export interface LiveContext extends Context {
   /** Rejects while another app holds the speaker, as in a phone call. */
   resume(): Promise<void>;
   suspend(): Promise<void>;
-  /** Plays an OGG on this phone, decoding as it goes. Throws if the file cannot be opened. */
-  playFile(uri: string): FilePlayback;
+  /** Plays an OGG, decoding it as it goes. */
+  playFile(ogg: ArrayBuffer): FilePlayback;
 }
 
 export interface OfflineContext extends Context {

@@ -3,6 +3,8 @@ import type { PlayRange } from '@stepjam/core/music';
 import type { Note, Song } from '@stepjam/core/song';
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { RemoteFile } from './samples/media.ts';
+
 export interface PlayableSong {
   kind: 'song';
   /** Asked again many times a second, so whatever it returns is heard without a restart. */
@@ -15,10 +17,10 @@ export interface PlayableSample {
   sample: Sample;
 }
 
-/** An exported OGG: a file on this phone, or one that the server keeps at `/media/<storagePath>`. */
+/** An exported OGG, on this phone or on the server. */
 export interface PlayableRender {
   kind: 'render';
-  file: { uri: string } | { storagePath: string };
+  file: { uri: string } | RemoteFile;
 }
 
 /** The caller picks `id`, and tells by it whether the player is playing its thing. */
@@ -50,7 +52,7 @@ export interface PlayerState {
   /** The id of what last failed to start, until the next play. */
   failedId: string | null;
   heardStep: HeardStep | null;
-  /** Whole seconds of a sample or a render that have played. */
+  /** Whole seconds of a render that have played. */
   elapsedSeconds: number;
   /** The sampler that is heard alone on this phone. */
   aloneSamplerId: string | null;
@@ -69,6 +71,8 @@ export interface Player {
   interrupt: () => void;
   /** Sounds notes now, all together. Does nothing unless the player is stopped. */
   audition: (song: Song, notes: readonly Note[]) => void;
+  /** Sounds a sample once over whatever is playing, in place of the last one. Null just stops it. */
+  soundOver: (sample: Sample | null) => void;
   listenAlone: (samplerId: string | null) => void;
   trySound: (sound: TriedSound | null) => void;
 }

@@ -3,7 +3,15 @@
 // fails one of those, its workaround can go.
 import { SAMPLE_RATE } from '@stepjam/core/music';
 
-import type { AudioBuffer, BufferSource, Context, Delay, Gain, Source } from './webAudio.ts';
+import type {
+  AudioBuffer,
+  AudioNode,
+  BufferSource,
+  Context,
+  Delay,
+  Gain,
+  Source,
+} from './webAudio.ts';
 
 /** Engines render this many frames at a time, and read a pitch or a cutoff once for each block. */
 export const BLOCK_FRAMES = 128;
@@ -23,21 +31,19 @@ export const MAX_VOICES_PER_TICK = 22;
  */
 export const MAX_GRAPH_CHANGES = 1000;
 
-const NUDGE_FRAMES = 1e-4;
-
 /** A source rounds its times down, which can land a frame early. See "times". */
 export function sourceSeconds(frame: number): number {
-  return (frame + NUDGE_FRAMES) / SAMPLE_RATE;
+  return (frame * (1 + 1e-12)) / SAMPLE_RATE;
 }
 
 /** A parameter's event must be due by its frame, or a hit loses its first sample. See "times". */
 export function paramSeconds(frame: number): number {
-  return Math.max(frame - NUDGE_FRAMES, 0) / SAMPLE_RATE;
+  return Math.max(frame - 1e-4, 0) / SAMPLE_RATE;
 }
 
 /** A delay rounds down in single precision, and so wavers by a frame. See "times". */
 export function delaySeconds(frames: number): number {
-  return (frames * (1 + 2 ** -22)) / SAMPLE_RATE;
+  return (frames * (1 + 2 ** -24)) / SAMPLE_RATE;
 }
 
 /**
@@ -60,6 +66,11 @@ export function createDelayBus(
     channelCount,
     channelCountMode: 'explicit',
   });
+}
+
+/** Adds up mono signals. A gain of 1 would too, but it works out its level anew for every frame. */
+export function createJunction(context: Context): AudioNode {
+  return createDelayBus(context, { frames: 0, channelCount: 1 });
 }
 
 interface DelayBusOptions {

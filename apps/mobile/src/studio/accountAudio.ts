@@ -4,7 +4,7 @@ import type { Http } from '../api/http.ts';
 import { createSpeaker, realTimer } from '../audio/live/speaker.ts';
 import { createPlayer } from '../audio/player.ts';
 import type { AudioPorts } from '../audio/ports.ts';
-import { createObtainMedia } from '../audio/samples/obtainMedia.ts';
+import { createMedia } from '../audio/samples/media.ts';
 import { createSampleBank, type SampleBank } from '../audio/samples/sampleBank.ts';
 import type { Player } from '../audio/types.ts';
 import { findSample } from './sampleQueries.ts';
@@ -28,13 +28,12 @@ export function createAccountAudio(dependencies: AccountAudioDependencies): Acco
   const { audioEngine: engine, audioFocus: focus, audioFiles: files } = ports;
 
   const speaker = createSpeaker({ engine, focus, timer: realTimer, reportError });
-  const obtainMedia = createObtainMedia({ files, serverUrl, token });
+  const media = createMedia({ files, serverUrl, token });
   const samples = createSampleBank({
     engine,
-    files,
-    obtainMedia,
+    media,
     findSample: (sampleId) => findSample(queryClient, http, sampleId),
   });
 
-  return { samples, player: createPlayer({ speaker, samples, obtainMedia }) };
+  return { samples, player: createPlayer({ speaker, samples, media }) };
 }

@@ -14,10 +14,17 @@ export function useBuiltinSamples(): UseQueryResult<Sample[]> {
   return useQuery(builtinSamplesQuery(useAccount().http));
 }
 
-/** The details of the samples that a song uses, by id, as far as they are known yet. */
-export function useSongSamples(openSong: OpenSong): ReadonlyMap<string, Sample> {
+/** The details known so far of the samples that a song uses, and of any that it once did, by id. */
+export function useSongSamples(
+  openSong: OpenSong,
+  formerIds: readonly string[] = [],
+): ReadonlyMap<string, Sample> {
   const { http } = useAccount();
-  const sampleIds = useSong(openSong, sampleIdsOf, shallow);
+  const sampleIds = useSong(
+    openSong,
+    (song) => [...new Set([...sampleIdsOf(song), ...formerIds])],
+    shallow,
+  );
   const { data: library, isPending } = useBuiltinSamples();
 
   const builtins = useMemo(

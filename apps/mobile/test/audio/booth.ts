@@ -5,11 +5,12 @@ import { edit } from '@stepjam/core/test/songs';
 import { LEAD_IN_FRAMES } from '../../src/audio/live/scheduler.ts';
 import { createSpeaker } from '../../src/audio/live/speaker.ts';
 import { createPlayer } from '../../src/audio/player.ts';
-import type { Playable, Player } from '../../src/audio/types.ts';
+import type { Playable } from '../../src/audio/types.ts';
 import { createAudioFocus } from '../audioFocus.ts';
 import { createClock } from './clock.ts';
 import { createLibrary } from './library.ts';
 import { TICK_FRAMES, type Stereo } from './testEngine.ts';
+import { until } from './until.ts';
 
 const TICK_MS = (TICK_FRAMES / SAMPLE_RATE) * 1000;
 
@@ -31,7 +32,7 @@ export async function openBooth(seconds: number) {
 
   async function start(playable: Playable) {
     player.play(playable);
-    await untilLoaded(player);
+    await until(() => player.store.getState().status !== 'loading');
   }
 
   async function runUntil(time: number, { isStalled = false } = {}) {
@@ -77,17 +78,6 @@ export async function record(song: Song, seconds: number, range?: PlayRange) {
   const booth = await openBooth(seconds);
   await booth.play(song, range);
   return booth.finish();
-}
-
-export function untilLoaded({ store }: Player) {
-  return new Promise<void>((resolve) => {
-    const unsubscribe = store.subscribe(({ status }) => {
-      if (status === 'loading') return;
-
-      unsubscribe();
-      resolve();
-    });
-  });
 }
 
 function rethrow(error: unknown): never {

@@ -1,5 +1,5 @@
 import type { AudioEngine } from '../../src/audio/ports.ts';
-import { createObtainMedia } from '../../src/audio/samples/obtainMedia.ts';
+import { createMedia } from '../../src/audio/samples/media.ts';
 import { createSampleBank } from '../../src/audio/samples/sampleBank.ts';
 import { TEST_SAMPLES, type TestSample } from './samples.ts';
 
@@ -22,7 +22,7 @@ export function createLibrary(engine: AudioEngine, known: readonly TestSample[] 
     remove: () => undefined,
   };
 
-  const obtainMedia = createObtainMedia({
+  const media = createMedia({
     files,
     serverUrl: 'https://example.com',
     token: 'token',
@@ -31,8 +31,8 @@ export function createLibrary(engine: AudioEngine, known: readonly TestSample[] 
 
   return {
     obstacles,
-    obtainMedia,
-    samples: createSampleBank({ engine, files, obtainMedia, findSample }),
+    media,
+    samples: createSampleBank({ engine, media, findSample }),
   };
 }
 

@@ -1,6 +1,5 @@
 import {
   createNote,
-  createSlot,
   updateSampler,
   updateSong,
   type Change,
@@ -8,15 +7,7 @@ import {
   type SamplerFields,
   type SongSettings,
 } from '@stepjam/core/song';
-import {
-  BASS,
-  bassAt,
-  KICK,
-  kickAt,
-  numberedId,
-  SONG_ID,
-  songWith,
-} from '@stepjam/core/test/songs';
+import { BASS, bassAt, KICK, kickAt, SONG_ID, songWith } from '@stepjam/core/test/songs';
 
 import { frameAt } from './measure.ts';
 import { SAMPLE_LEVEL, STEADY, type TestSample } from './samples.ts';
@@ -64,16 +55,6 @@ export function note(
 
 export function hitsOnEveryStep() {
   return Array.from({ length: 16 }, (_, step) => hit(step));
-}
-
-export function slotId(index: number) {
-  return numberedId(8000 + index);
-}
-
-export function arrange(...patterns: number[]) {
-  return patterns.map((pattern, index) =>
-    createSlot(slotId(index), { pattern, position: `a${String(index).padStart(2, '0')}` }),
-  );
 }
 
 /** The levels at some times, to two decimals, where 1 is `FULL_LEVEL`. */

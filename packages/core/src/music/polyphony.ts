@@ -1,4 +1,5 @@
 import type { Song } from '../song/index.ts';
+import { withGlide } from './glide.ts';
 import { msToFrames, SAMPLE_RATE } from './timing.ts';
 import { sampleFramesUsed, voiceEndFrame, type Voice } from './voice.ts';
 
@@ -65,21 +66,6 @@ function isOn(samplerId: string, { voice }: SoundingVoice): boolean {
 function chokes(newcomer: SoundingVoice, other: SoundingVoice): boolean {
   const isSameGroup = newcomer.chokeGroup !== 0 && newcomer.chokeGroup === other.chokeGroup;
   return isSameGroup && other.voice.startFrame < newcomer.voice.startFrame;
-}
-
-/** Slides from wherever the previous voice's pitch had got to. */
-function withGlide(voice: Voice, previous: Voice | undefined, frames: number): Voice {
-  if (!previous || frames === 0) return voice;
-
-  const fromCents = detuneAt(previous, voice.startFrame);
-  return fromCents === voice.detuneCents ? voice : { ...voice, glide: { fromCents, frames } };
-}
-
-function detuneAt({ startFrame, detuneCents, glide }: Voice, frame: number): number {
-  if (!glide || frame - startFrame >= glide.frames) return detuneCents;
-
-  const progress = (frame - startFrame) / glide.frames;
-  return glide.fromCents + (detuneCents - glide.fromCents) * progress;
 }
 
 /** The busiest track gives up its oldest voice, so that a wash of cymbals cannot stop a pad. */

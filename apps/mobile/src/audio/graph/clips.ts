@@ -8,6 +8,7 @@ import { bytesOf } from './frames.ts';
 const MAX_CACHED_BYTES = 32 * 2 ** 20;
 /** Reading between two frames needs the one after as well. */
 const SPARE_FRAMES = 2;
+const LENGTHS_PER_DOUBLING = 4;
 
 /** Gives the part of a sample that a voice will play, from the start of its trim. */
 export type FindClip = (context: Context, voice: Voice) => AudioBuffer | undefined;
@@ -24,9 +25,9 @@ export function createClipCache(
     const buffer = findBuffer(voice.sampleId);
     if (!buffer) return undefined;
 
-    // Lengths go up in doublings, so that notes of many lengths and pitches share a few clips.
+    // Lengths go up by fixed ratios, so that notes of many lengths and pitches share a few clips.
     const { startFrame, endFrame } = voice.trim;
-    const roundedFrames = 2 ** Math.ceil(Math.log2(sampleFramesUsed(voice) + SPARE_FRAMES));
+    const roundedFrames = roundUp(sampleFramesUsed(voice) + SPARE_FRAMES);
     const frames = Math.min(roundedFrames, endFrame - startFrame);
     if (frames === buffer.length) return buffer;
 
@@ -35,4 +36,9 @@ export function createClipCache(
     clips.set(key, clip);
     return clip;
   };
+}
+
+function roundUp(frames: number): number {
+  const size = Math.ceil(Math.log2(frames) * LENGTHS_PER_DOUBLING);
+  return Math.ceil(2 ** (size / LENGTHS_PER_DOUBLING));
 }

@@ -16,15 +16,26 @@ export function delayTailFrames(settings: SongSettings): number {
   return gapFrames(settings) * echoCount(settings);
 }
 
-/** A tempo-synced echo. The phone cannot feed a delay back into itself, so each echo has its own. */
-export function createDelay(context: Context, output: AudioNode, settings: SongSettings): Effect {
+/**
+ * A tempo-synced echo. The phone cannot feed a delay back into itself, so each echo has its own.
+ * One that `isFixed` is never updated, and so needs no room for more echoes or longer ones.
+ */
+export function createDelay(
+  context: Context,
+  output: AudioNode,
+  settings: SongSettings,
+  isFixed: boolean,
+): Effect {
   const input = createBus(context, 1);
   const inputLevel = createKnob(context, input.gain, 1);
   let gap = gapFrames(settings);
   let previous = input;
 
-  const echoes = Array.from({ length: MAX_ECHOES }, (_, index) => {
-    const line = createDelayBus(context, { frames: gap, maxFrames: LONGEST_GAP_FRAMES });
+  const lineCount = isFixed ? echoCount(settings) : MAX_ECHOES;
+  const maxFrames = isFixed ? gap : LONGEST_GAP_FRAMES;
+
+  const echoes = Array.from({ length: lineCount }, (_, index) => {
+    const line = createDelayBus(context, { frames: gap, maxFrames });
     const tap = createBus(context, gainOfEcho(index, settings));
 
     previous.connect(line);

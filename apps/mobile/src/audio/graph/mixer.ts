@@ -16,8 +16,10 @@ export interface Mixer {
   /** Undefined for a sampler that is not in the mix. */
   inputOf(samplerId: string): AudioNode | undefined;
   update(mix: Mix): void;
-  /** Lets the mixer idle from `frame` on, without which the engine could never free it. */
-  stop(frame: number): void;
+  /** Lets the strips idle from `frame` on, while the effects ring out. */
+  stopStrips(frame: number): void;
+  /** Lets the rest idle too, without which the engine could never free it. */
+  stopEffects(frame: number): void;
 }
 
 /** How long the effects ring on after a track's last sound. */
@@ -30,11 +32,18 @@ export function tailFrames({ settings, samplers }: Mix, samplerId: string): numb
 }
 
 /** A strip for each sampler, the song's delay and reverb, and the master volume. */
-export function createMixer(context: Context, output: AudioNode, initialMix: Mix): Mixer {
-  const keepAlive = startKeepAlive(context);
+export function createMixer(
+  context: Context,
+  output: AudioNode,
+  initialMix: Mix,
+  { isFixed = false } = {},
+): Mixer {
+  const stripsKeepAlive = startKeepAlive(context);
+  const effectsKeepAlive = startKeepAlive(context);
+
   const sum = createBus(context, initialMix.settings.masterVolume);
   const masterVolume = createKnob(context, sum.gain, initialMix.settings.masterVolume);
-  keepAlive.connect(sum);
+  effectsKeepAlive.connect(sum);
   sum.connect(output);
 
   const strips = new Map<string, Strip>();
@@ -42,16 +51,22 @@ export function createMixer(context: Context, output: AudioNode, initialMix: Mix
   let delay: Effect | undefined;
   let reverb: Effect | undefined;
 
-  function keptAlive<Part extends { input: AudioNode }>(part: Part): Part {
-    keepAlive.connect(part.input);
-    return part;
+  function keptAlive(effect: Effect): Effect {
+    effectsKeepAlive.connect(effect.input);
+    return effect;
   }
 
   const outputs = {
     mix: sum,
-    delay: () => (delay ??= keptAlive(createDelay(context, sum, mix.settings))).input,
+    delay: () => (delay ??= keptAlive(createDelay(context, sum, mix.settings, isFixed))).input,
     reverb: () => (reverb ??= keptAlive(createReverb(context, sum, mix.settings))).input,
   };
+
+  function addStrip(samplerId: string, levels: StripLevels): void {
+    const strip = createStrip(context, outputs, levels);
+    stripsKeepAlive.connect(strip.input);
+    strips.set(samplerId, strip);
+  }
 
   function updateStrips(): void {
     for (const sampler of mix.samplers.values()) {
@@ -59,7 +74,7 @@ export function createMixer(context: Context, output: AudioNode, initialMix: Mix
       const strip = strips.get(sampler.id);
 
       if (strip) strip.update(levels);
-      else strips.set(sampler.id, keptAlive(createStrip(context, outputs, levels)));
+      else addStrip(sampler.id, levels);
     }
   }
 
@@ -69,7 +84,7 @@ export function createMixer(context: Context, output: AudioNode, initialMix: Mix
     if (!strip) return;
 
     strip.update({ ...sampler, volume: 0 });
-    keepAlive.disconnect(strip.input);
+    stripsKeepAlive.disconnect(strip.input);
     strips.delete(sampler.id);
   }
 
@@ -77,7 +92,8 @@ export function createMixer(context: Context, output: AudioNode, initialMix: Mix
 
   return {
     inputOf: (samplerId) => strips.get(samplerId)?.input,
-    stop: (frame) => keepAlive.stop(sourceSeconds(frame)),
+    stopStrips: (frame) => stripsKeepAlive.stop(sourceSeconds(frame)),
+    stopEffects: (frame) => effectsKeepAlive.stop(sourceSeconds(frame)),
 
     update(next) {
       if (next.settings === mix.settings && next.samplers === mix.samplers) return;

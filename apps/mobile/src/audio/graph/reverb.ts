@@ -2,7 +2,7 @@ import { msToFrames } from '@stepjam/core/music';
 import type { SongSettings } from '@stepjam/core/song';
 
 import type { AudioNode, Context } from '../webAudio.ts';
-import { createBus, createDelayBus } from '../workarounds.ts';
+import { createBus, createDelayBus, createJunction } from '../workarounds.ts';
 import type { Effect } from './effect.ts';
 import { createKnob, type Knob } from './knob.ts';
 
@@ -28,7 +28,7 @@ export function createReverb(context: Context, output: AudioNode, settings: Song
   const damper = context.createBiquadFilter();
   damper.frequency.value = DAMPING_HZ;
   damper.Q.value = -6;
-  const damped = createBus(context, 1, 1);
+  const damped = createJunction(context);
   input.connect(damper);
   damper.connect(damped);
 
@@ -61,7 +61,7 @@ function createStage(
   const line = createDelayBus(context, { frames: msToFrames(delayMs), channelCount: 1 });
   const reflection = createBus(context, decay, 1);
   const inverted = createBus(context, -1, 1);
-  const sum = createBus(context, 1, 1);
+  const sum = createJunction(context);
 
   for (const node of delayed) node.connect(line);
   line.connect(reflection);
@@ -76,7 +76,7 @@ function createStage(
 }
 
 function placeAt(context: Context, pan: number, nodes: AudioNode[]): AudioNode {
-  const sum = createBus(context, 1, 1);
+  const sum = createJunction(context);
   const panner = context.createStereoPanner();
   panner.pan.value = pan;
 

@@ -93,7 +93,7 @@ function startSource(context: Context, voice: Voice, clip: AudioBuffer): BufferS
     source.loopEnd = sourceSeconds(loop.endFrame - trim.startFrame);
   }
 
-  source.detune.setValueAtTime(glide?.fromCents ?? detuneCents, 0);
+  source.detune.value = glide?.fromCents ?? detuneCents;
   if (glide) {
     source.detune.setValueAtTime(glide.fromCents, paramSeconds(startFrame));
     source.detune.linearRampToValueAtTime(detuneCents, paramSeconds(startFrame + glide.frames));

@@ -72,7 +72,8 @@ export function createEnsemble(context: Context, sounds: SongSounds, initialMix:
     stop() {
       const frame = master.fadeOut();
       pool.cutAll(frame);
-      mixer.stop(frame);
+      mixer.stopStrips(frame);
+      mixer.stopEffects(frame);
     },
 
     dispose() {

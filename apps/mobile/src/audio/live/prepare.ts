@@ -1,16 +1,17 @@
 import type { PlayRange } from '@stepjam/core/music';
 
-import type { ObtainMedia } from '../samples/obtainMedia.ts';
+import type { LiveContext } from '../ports.ts';
+import type { Media } from '../samples/media.ts';
 import type { SampleBank } from '../samples/sampleBank.ts';
 import { createSongSounds } from '../samples/songSounds.ts';
-import type { LiveContext } from '../ports.ts';
 import type { HeardStep, Playable } from '../types.ts';
 import { createHeardSong, type Listening } from './heardSong.ts';
 import type { Playback } from './playback.ts';
-import { playRender, playSample, type RecordingListener } from './recordings.ts';
+import { playRender, type RenderPlaybackListener } from './playRender.ts';
+import { playSample } from './playSample.ts';
 import { createScheduler } from './scheduler.ts';
 
-interface PlaybackListener extends RecordingListener {
+interface PlaybackListener extends RenderPlaybackListener {
   onStep: (step: HeardStep) => void;
 }
 
@@ -22,14 +23,14 @@ export type Start = (
 
 export interface PrepareDependencies {
   samples: SampleBank;
-  obtainMedia: ObtainMedia;
+  media: Media;
   getListening: () => Listening;
 }
 
 /** Loads what a playable needs. A song goes ahead without the samples that fail. */
 export async function prepare(
   playable: Playable,
-  { samples, obtainMedia, getListening }: PrepareDependencies,
+  { samples, media, getListening }: PrepareDependencies,
   signal: AbortSignal,
 ): Promise<Start> {
   switch (playable.kind) {
@@ -46,14 +47,24 @@ export async function prepare(
       const sound = await samples.load(playable.sample.id, playable.sample);
       if (sound.isErr()) throw new Error('The sample could not be loaded');
 
-      return (context, listener) => playSample(context, sound.value.buffer, listener);
+      return (context, { onEnd }) => playSample(context, sound.value.buffer, onEnd);
     }
 
     case 'render': {
       const { file } = playable;
-      const uri = 'uri' in file ? file.uri : await obtainMedia(file.storagePath, signal);
+      const isLocal = 'uri' in file;
+      const uri = isLocal ? file.uri : await media.obtain(file, signal);
+      const ogg = await media.read(uri);
 
-      return (context, listener) => playRender(context, uri, listener);
+      return (context, listener) =>
+        playRender(context, ogg, {
+          ...listener,
+          onFailure() {
+            // What was downloaded is not audio. The next try downloads again.
+            if (!isLocal) media.remove(uri);
+            listener.onFailure();
+          },
+        });
     }
   }
 }

@@ -31,6 +31,7 @@ export function startRun(
       onStep: (heardStep) => report({ type: 'stepHeard', heardStep }),
       onSecond: (elapsedSeconds) => report({ type: 'secondHeard', elapsedSeconds }),
       onEnd: () => report({ type: 'ended' }),
+      onFailure: () => report({ type: 'failed' }),
     });
     if (rangeChosenWhileLoading) playback.moveTo?.(rangeChosenWhileLoading);
 

@@ -1,18 +1,11 @@
 import { deleteNote, deleteSlot, setPatternLength, setSlotMute } from '@stepjam/core/song';
+import { arrange, slotId } from '@stepjam/core/test/arrange';
 import { KICK, kickAt } from '@stepjam/core/test/songs';
 
 import { openBooth, record } from '../../../test/audio/booth.ts';
 import { clickFrames, frameAt } from '../../../test/audio/measure.ts';
 import { CLICK } from '../../../test/audio/samples.ts';
-import {
-  arrange,
-  hit,
-  hitsOnEveryStep,
-  settings,
-  slotId,
-  songOf,
-  STEP_FRAMES,
-} from '../../../test/audio/songs.ts';
+import { hit, hitsOnEveryStep, settings, songOf, STEP_FRAMES } from '../../../test/audio/songs.ts';
 import type { Stereo } from '../../../test/audio/testEngine.ts';
 
 function stepsHeard({ left }: Stereo) {

@@ -18,6 +18,8 @@ export interface Speaker {
   play(playback: Playback): void;
   isPlaying(playback: Playback): boolean;
   stop(): void;
+  /** Fades a playback out, and disposes of it once it is silent. */
+  retire(playback: Playback): void;
   /** Stops, and gives up the audio focus without the usual wait. */
   close(): void;
 }
@@ -70,19 +72,21 @@ export function createSpeaker({ engine, focus, timer, reportError }: SpeakerDepe
   }
 
   function stop(): void {
-    const playback = current;
+    if (current) retire(current);
     current = undefined;
     cancelTick?.();
 
     if (awake) sleepAfter(SLEEP_AFTER_MS);
-    if (!playback) return;
+  }
 
+  function retire(playback: Playback): void {
     playback.stop();
     timer(() => playback.dispose(), DISPOSE_AFTER_MS);
   }
 
   return {
     stop,
+    retire,
     isPlaying: (playback) => playback === current,
 
     open() {

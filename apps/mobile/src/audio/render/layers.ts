@@ -1,10 +1,11 @@
-import { SAMPLE_RATE } from '@stepjam/core/music';
+import { SAMPLE_RATE, voiceEndFrame } from '@stepjam/core/music';
 import { LRUCache } from 'lru-cache';
 
 import type { FindClip } from '../graph/clips.ts';
 import { createMixer, type Mix } from '../graph/mixer.ts';
 import { createVoicePool } from '../graph/voicePool.ts';
-import type { AudioBuffer, Context } from '../webAudio.ts';
+import type { AudioBuffer } from '../webAudio.ts';
+import { BLOCK_FRAMES } from '../workarounds.ts';
 import { PART_GAIN, type RenderOffline } from './offline.ts';
 import type { Section } from './sections.ts';
 
@@ -90,11 +91,17 @@ function renderSection(
   const samplers = new Map([...mix.samplers].filter(([id]) => samplerIds.has(id)));
   const settings = { ...mix.settings, masterVolume: mix.settings.masterVolume * PART_GAIN };
 
-  return renderOffline(frames, (context: Context) => {
-    const mixer = createMixer(context, context.destination, { settings, samplers });
+  return renderOffline(frames, (context) => {
+    const mixer = createMixer(
+      context,
+      context.destination,
+      { settings, samplers },
+      { isFixed: true },
+    );
     const pool = createVoicePool(context, mixer, findClip);
 
     for (const voice of voices) pool.start(voice);
+    mixer.stopStrips(Math.max(...voices.map(voiceEndFrame)) + BLOCK_FRAMES);
     return pool;
   });
 }

@@ -4,7 +4,7 @@ import { collectSpentContexts } from '../workarounds.ts';
 
 /** Rendered parts are this much quieter, since the phone's destination turns down any peak over 1. */
 export const PART_GAIN = 1 / 256;
-const CONTEXTS_PER_COLLECTION = 8;
+const CONTEXTS_PER_COLLECTION = 4;
 
 /** Renders a graph. `build` returns it, which keeps the garbage collector off it until the end. */
 export type RenderOffline = (

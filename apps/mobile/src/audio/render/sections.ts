@@ -5,8 +5,9 @@ import { tailFrames, type Mix } from '../graph/mixer.ts';
 import { BLOCK_FRAMES, MAX_GRAPH_CHANGES } from '../workarounds.ts';
 import type { SlotVoice } from './songVoices.ts';
 
-/** A voice takes a little time in every block before its own, so longer sections gain nothing. */
-const MAX_SPAN_FRAMES = 4 * SAMPLE_RATE;
+/** A voice takes a little time in every block before its own, so larger sections gain nothing. */
+const MAX_SECTION_VOICES = 128;
+const MAX_SPAN_FRAMES = 16 * SAMPLE_RATE;
 /** Each voice holds a copy of the audio that it plays until the section is done. */
 const MAX_SAMPLE_FRAMES = 120 * SAMPLE_RATE;
 
@@ -64,6 +65,7 @@ function startDraft({ voice, slotIndex }: SlotVoice): Draft {
 function hasRoomFor(draft: Draft, { voice, slotIndex }: SlotVoice): boolean {
   return (
     slotIndex === draft.slotIndex &&
+    draft.voices.length < MAX_SECTION_VOICES &&
     voice.startFrame - draft.firstFrame < MAX_SPAN_FRAMES &&
     draft.sampleFrames + sampleFramesUsed(voice) <= MAX_SAMPLE_FRAMES &&
     draft.graphChanges + GRAPH_CHANGES.chain + GRAPH_CHANGES.source <= MAX_GRAPH_CHANGES

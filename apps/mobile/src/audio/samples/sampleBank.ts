@@ -5,9 +5,9 @@ import { okAsync, ResultAsync } from 'neverthrow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { bytesOf } from '../graph/frames.ts';
-import type { AudioEngine, AudioFiles } from '../ports.ts';
+import type { AudioEngine } from '../ports.ts';
 import type { AudioBuffer } from '../webAudio.ts';
-import type { ObtainMedia } from './obtainMedia.ts';
+import type { Media } from './media.ts';
 
 /** Whatever is playing holds on to its own sounds, however large they are. */
 const MAX_CACHED_BYTES = 64 * 2 ** 20;
@@ -38,13 +38,12 @@ export interface SampleBank {
 
 interface SampleBankDependencies {
   engine: AudioEngine;
-  files: Pick<AudioFiles, 'read' | 'remove'>;
-  obtainMedia: ObtainMedia;
+  media: Media;
   findSample: (sampleId: string) => Promise<Sample>;
 }
 
 export function createSampleBank(dependencies: SampleBankDependencies): SampleBank {
-  const { engine, files, obtainMedia, findSample } = dependencies;
+  const { engine, media, findSample } = dependencies;
   const failedIds = createStore<ReadonlySet<string>>(() => new Set());
   const loading = new Map<string, ResultAsync<Sound, LoadFailure>>();
   const sounds = new LRUCache<string, Sound>({
@@ -56,18 +55,16 @@ export function createSampleBank(dependencies: SampleBankDependencies): SampleBa
     const timeout = new AbortController();
     const timeoutMs = SHORTEST_TIMEOUT_MS + sample.sizeBytes / SLOWEST_BYTES_PER_MS;
     const timer = setTimeout(() => timeout.abort(), timeoutMs);
-    const uri = await obtainMedia(sample.storagePath, timeout.signal).finally(() =>
-      clearTimeout(timer),
-    );
+    const uri = await media.obtain(sample, timeout.signal).finally(() => clearTimeout(timer));
 
     try {
-      const buffer = await engine.decode(await files.read(uri));
+      const buffer = await engine.decode(await media.read(uri));
       const sound = { sample, buffer, recording: recordingOf(sample, buffer) };
       sounds.set(sample.id, sound);
       return sound;
     } catch (error) {
       // What was cached is not audio: a hotel's sign-in page, say. The next try downloads again.
-      files.remove(uri);
+      media.remove(uri);
       throw error;
     }
   }
