@@ -1,6 +1,6 @@
 import { DEFAULT_PATTERN_LENGTH, DEFAULT_SETTINGS } from './defaults.ts';
 import { cellKey, trackKey, type TrackPlace } from './keys.ts';
-import { STEPS_PER_MEASURE } from './limits.ts';
+import { PATTERN_NUMBERS, STEPS_PER_MEASURE } from './limits.ts';
 import {
   SAMPLER_KINDS,
   type Note,
@@ -56,6 +56,16 @@ export function patternLength(song: Song, pattern: number): PatternLength {
 
 export function patternSteps(song: Song, pattern: number): number {
   return patternLength(song, pattern) * STEPS_PER_MEASURE;
+}
+
+export function hasNotes(song: Song, pattern: number): boolean {
+  return [...song.samplers.keys()].some((samplerId) =>
+    song.tracks.has(trackKey({ pattern, samplerId })),
+  );
+}
+
+export function patternsWithNotes(song: Song): number[] {
+  return PATTERN_NUMBERS.filter((pattern) => hasNotes(song, pattern));
 }
 
 export function samplersOfKind(song: Pick<Song, 'samplers'>, kind: SamplerKind): Sampler[] {
