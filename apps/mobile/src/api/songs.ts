@@ -60,8 +60,12 @@ export function getEditsSince(
   http: Http,
   songId: string,
   query: { since: number; clientId: string },
+  timeoutMs = TIMEOUT_MS,
 ): ResultAsync<EditsSinceReply, ApiFailure> {
-  return http.call({ method: 'GET', path: `/songs/${songId}/edits`, query }, editsSinceReplySchema);
+  return http.call(
+    { method: 'GET', path: `/songs/${songId}/edits`, query, timeoutMs },
+    editsSinceReplySchema,
+  );
 }
 
 export function postEdits(

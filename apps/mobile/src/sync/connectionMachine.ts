@@ -25,7 +25,12 @@ type ConnectionEvent =
 
 /** Keeps one song's socket open, and polls whenever it is not. */
 export const connectionMachine = setup({
-  types: {} as { input: ConnectionInput; context: ConnectionContext; events: ConnectionEvent },
+  types: {
+    input: {} as ConnectionInput,
+    context: {} as ConnectionContext,
+    events: {} as ConnectionEvent,
+  },
+  guards: { isOpen: stateIn('#open') },
   actors: { socket: socketActor },
   actions: {
     catchUp: ({ context }) => context.catchUp(),
@@ -99,7 +104,7 @@ export const connectionMachine = setup({
             waiting: { after: { [POLL_INTERVAL_MS]: 'due' } },
             due: {
               always: [
-                { guard: stateIn('#open'), target: 'waiting' },
+                { guard: 'isOpen', target: 'waiting' },
                 { target: 'waiting', actions: 'catchUp' },
               ],
             },

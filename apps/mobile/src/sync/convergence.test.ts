@@ -12,12 +12,12 @@ import {
   createBeat,
   loggedTitles,
   signUp,
-  useStack,
+  stackForFile,
   type Account,
 } from '../../test/sync/server.ts';
 import { eventually } from '../../test/sync/waiting.ts';
 
-const stack = useStack();
+const stack = stackForFile();
 
 const FAULTS = [
   'lost request',

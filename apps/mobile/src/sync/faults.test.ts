@@ -7,12 +7,12 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { startJam } from '../../test/sync/jam.ts';
 import { startProxy } from '../../test/sync/proxy.ts';
-import { loggedTitles, useStack, type Account } from '../../test/sync/server.ts';
+import { loggedTitles, stackForFile, type Account } from '../../test/sync/server.ts';
 import { eventually, until } from '../../test/sync/waiting.ts';
 import type { OpenSong } from './types.ts';
 
 // The servers would log every connection that these tests cut.
-const stack = useStack({ LOG_LEVEL: 'fatal' });
+const stack = stackForFile({ LOG_LEVEL: 'silent' });
 
 type Jam = Awaited<ReturnType<typeof startJam>>;
 

@@ -5,13 +5,16 @@ import isEqual from 'fast-deep-equal';
 import { err, ok, type ResultAsync } from 'neverthrow';
 
 import { UNREACHABLE, type ApiFailure } from '../api/failure.ts';
-import type { Http } from '../api/http.ts';
+import { TIMEOUT_MS, type Http } from '../api/http.ts';
 import { getEditsSince, getSong } from '../api/songs.ts';
 import type { Inbox } from './inbox.ts';
 import type { LocalSong } from './localSong.ts';
 import { lostAccessOf } from './lostAccess.ts';
 import { oneAtATime } from './oneAtATime.ts';
 import type { LostAccess, SongDetails } from './types.ts';
+
+/** For the try after a time-out, or a long catch-up on a slow link would never finish. */
+const PATIENT_TIMEOUT_MS = 30_000;
 
 /** Keeps a song level with the server's log. */
 export interface Follower {
@@ -33,6 +36,7 @@ interface FollowerDependencies {
 export function createFollower(local: LocalSong, dependencies: FollowerDependencies): Follower {
   const { http, inbox, userId, isRunning, onCaughtUp, onLostAccess, reportError } = dependencies;
   const { id, outbox, replica, store } = local;
+  let hasTimedOut = false;
 
   /** A reply that comes after sign-out must leave nothing on the phone. */
   function unlessStopped<Reply>(
@@ -49,7 +53,7 @@ export function createFollower(local: LocalSong, dependencies: FollowerDependenc
       inbox.receiveSong({
         song: fromContent(id, reply),
         version,
-        details: detailsOf(reply),
+        details: detailsOf(reply, reply.remixOf),
         handled: { clientId, lastSeq },
       });
       onCaughtUp();
@@ -61,8 +65,14 @@ export function createFollower(local: LocalSong, dependencies: FollowerDependenc
   function fetchEdits(): ResultAsync<void, ApiFailure> {
     const clientId = outbox.sendingClientId();
     const since = replica.confirmed().version;
+    const request = getEditsSince(
+      http,
+      id,
+      { since, clientId },
+      hasTimedOut ? PATIENT_TIMEOUT_MS : TIMEOUT_MS,
+    );
 
-    return unlessStopped(getEditsSince(http, id, { since, clientId })).andThen((reply) => {
+    return unlessStopped(request).andThen((reply) => {
       // A server is behind the phone after its database has been restored from a backup.
       if (!reply.edits || reply.version < since) return fetchSong();
 
@@ -72,8 +82,9 @@ export function createFollower(local: LocalSong, dependencies: FollowerDependenc
         return fetchSong();
       }
 
-      const details = detailsOf(reply);
-      if (!isEqual(details, store.getState().details)) store.setState({ details });
+      const known = store.getState().details;
+      const details = detailsOf(reply, known?.remixOf ?? null);
+      if (!isEqual(details, known)) store.setState({ details });
       onCaughtUp();
       return ok();
     });
@@ -86,10 +97,13 @@ export function createFollower(local: LocalSong, dependencies: FollowerDependenc
     else if (store.getState().status === 'loading') store.setState({ status: 'unreachable' });
   }
 
-  const catchUp = oneAtATime(async () => {
+  async function fetchMissed(): Promise<void> {
     const result = await (store.getState().status === 'ready' ? fetchEdits() : fetchSong());
+    hasTimedOut = result.isErr() && result.error.code === 'timeout';
     if (result.isErr()) handleFailure(result.error);
-  });
+  }
+
+  const catchUp = oneAtATime(() => fetchMissed().catch(reportError));
 
   function receive(message: ServerMessage): void {
     if (message.type === 'presence') {
@@ -105,6 +119,9 @@ export function createFollower(local: LocalSong, dependencies: FollowerDependenc
   return { catchUp, receive };
 }
 
-function detailsOf({ ownerId, visibility, role }: SongStatus): SongDetails {
-  return { ownerId, visibility, role };
+function detailsOf(
+  { ownerId, visibility, role }: SongStatus,
+  remixOf: SongDetails['remixOf'],
+): SongDetails {
+  return { ownerId, visibility, role, remixOf };
 }

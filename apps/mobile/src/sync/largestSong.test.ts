@@ -4,12 +4,12 @@ import { KICK } from '@stepjam/core/test/songs';
 import { expect, it } from 'vitest';
 
 import { startJam } from '../../test/sync/jam.ts';
-import { useStack } from '../../test/sync/server.ts';
+import { stackForFile } from '../../test/sync/server.ts';
 import { until } from '../../test/sync/waiting.ts';
 import { restoreVersion, saveVersion } from '../api/history.ts';
 import { orThrow } from '../api/orThrow.ts';
 
-const stack = useStack();
+const stack = stackForFile();
 
 it('converges on the largest legal song, on every open phone, when that is restored', async () => {
   const { a, b, accountA, songId } = await startJam(stack().url);

@@ -4,10 +4,10 @@ import { describe, expect, it } from 'vitest';
 
 import { startJam } from '../../test/sync/jam.ts';
 import { startPhone } from '../../test/sync/phone.ts';
-import { kickSteps, loggedTitles, signIn, signUp, useStack } from '../../test/sync/server.ts';
+import { kickSteps, loggedTitles, signIn, signUp, stackForFile } from '../../test/sync/server.ts';
 import { until } from '../../test/sync/waiting.ts';
 
-const stack = useStack();
+const stack = stackForFile();
 
 describe('edits made offline', () => {
   it('are replayed in order after a restart, without the song being opened', async () => {

@@ -19,7 +19,7 @@ interface OutboxEvent {
 
 /** Sends one song's outbox, with one request in flight at a time. */
 export const outboxMachine = setup({
-  types: {} as { input: Sender; context: OutboxContext; events: OutboxEvent },
+  types: { input: {} as Sender, context: {} as OutboxContext, events: {} as OutboxEvent },
   actors: {
     catchUp: fromPromise<void, Sender>(({ input }) => input.catchUp()),
     sendBatch: fromPromise<SendOutcome, Sender>(({ input }) => input.sendBatch()),

@@ -10,13 +10,13 @@ import {
   kickSteps,
   loggedTitles,
   signUp,
-  useStack,
+  stackForFile,
   type Account,
 } from '../../test/sync/server.ts';
 import { until } from '../../test/sync/waiting.ts';
 import type { KeyValueStore } from './ports.ts';
 
-const stack = useStack();
+const stack = stackForFile();
 
 /** Calls `onStep` just before each thing that the app does to, or hears from, the outside. */
 function stepByStep({ fetch, openSocket, keyValueStore }: Ports, onStep: () => void): Ports {

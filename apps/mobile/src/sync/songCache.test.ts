@@ -14,7 +14,7 @@ function snapshotOf(songId: string): Snapshot {
   return {
     song: emptySong(songId, { title: 'Beat' }),
     version: 0,
-    details: { ownerId: 'creator', visibility: 'private', role: 'creator' },
+    details: { ownerId: 'creator', visibility: 'private', role: 'creator', remixOf: null },
     handled: { clientId: 'phone', lastSeq: 0 },
   };
 }

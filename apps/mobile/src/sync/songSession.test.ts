@@ -4,12 +4,12 @@ import { describe, expect, it } from 'vitest';
 
 import { startJam } from '../../test/sync/jam.ts';
 import { startPhone } from '../../test/sync/phone.ts';
-import { converged, createBeat, kickSteps, signUp, useStack } from '../../test/sync/server.ts';
+import { converged, createBeat, kickSteps, signUp, stackForFile } from '../../test/sync/server.ts';
 import { eventually, until } from '../../test/sync/waiting.ts';
 import { orThrow } from '../api/orThrow.ts';
 import { listSongs } from '../api/songs.ts';
 
-const stack = useStack();
+const stack = stackForFile();
 
 describe('an open song', () => {
   it('learns at once that it was deleted, and leaves the cache', async () => {

@@ -98,7 +98,11 @@ export function createSongSession(
     isHeld: () => holderCount > 0,
     setPlace: (place) => connection.send({ type: 'MOVED', place }),
     dismissAbsence: () => store.setState({ absence: null }),
-    dismissConflicts: () => store.setState({ conflicts: [] }),
+
+    dismissConflicts(dismissed) {
+      const { conflicts } = store.getState();
+      store.setState({ conflicts: conflicts.filter((conflict) => !dismissed.includes(conflict)) });
+    },
 
     hold() {
       holderCount += 1;

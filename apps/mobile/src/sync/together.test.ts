@@ -13,10 +13,10 @@ import { KICK, kickAt, numberedId } from '@stepjam/core/test/songs';
 import { describe, expect, it } from 'vitest';
 
 import { startJam } from '../../test/sync/jam.ts';
-import { kickSteps, readLog, useStack } from '../../test/sync/server.ts';
+import { kickSteps, readLog, stackForFile } from '../../test/sync/server.ts';
 import { until } from '../../test/sync/waiting.ts';
 
-const stack = useStack();
+const stack = stackForFile();
 
 function addDrum(number: number) {
   return createSampler(numberedId(number), { kind: 'drum', sampleId: null });
@@ -149,6 +149,20 @@ describe('undo', () => {
     expect(kickSteps(b)).toEqual([8]);
     expect(noteAt(song, onSnare)).toBeDefined();
     expect(song.samplers.get(KICK)).toMatchObject({ volume: 0.8, pan: -1 });
+  });
+
+  it('leaves a note that someone has erased and drawn again', async () => {
+    const { a, b, settled } = await startJam(stack().url);
+    a.edit([createNote(kickAt(0))]);
+    await settled();
+    b.edit([deleteNote(kickAt(0))]);
+    b.edit([createNote(kickAt(0)), createNote(kickAt(8))]);
+    await settled();
+
+    a.undo();
+    await settled();
+
+    expect(kickSteps(b)).toEqual([0, 8]);
   });
 
   it('made offline spares what someone has changed meanwhile', async () => {

@@ -11,7 +11,7 @@ type ReadonlyStore<State> = Omit<StoreApi<State>, 'setState'>;
 
 export type LostAccess = 'denied' | 'deleted';
 
-export type SongDetails = Pick<SongReply, 'ownerId' | 'visibility' | 'role'>;
+export type SongDetails = Pick<SongReply, 'ownerId' | 'visibility' | 'role' | 'remixOf'>;
 
 /** What others did to a song between my leaving it and my return. */
 export interface Absence {
@@ -69,7 +69,7 @@ export interface OpenSong {
   /** Reconnects, catches up and sends without waiting for the next try. */
   refresh: () => void;
   dismissAbsence: () => void;
-  dismissConflicts: () => void;
+  dismissConflicts: (conflicts: readonly Conflict[]) => void;
 }
 
 /** Something that the user should be told. */

@@ -15,7 +15,7 @@ import { eventually } from './waiting.ts';
 export type Account = Awaited<ReturnType<typeof signIn>>;
 
 /** A server process and a database for the tests of one file. */
-export function useStack(variables?: Record<string, string>) {
+export function stackForFile(variables?: Record<string, string>) {
   return useFileResource(async () => {
     const stack = await startStack(variables);
     return { ...stack, close: () => stack.stop() };

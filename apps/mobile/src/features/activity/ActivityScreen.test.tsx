@@ -1,7 +1,7 @@
 import { createNote, deleteSampler, updateSong } from '@stepjam/core/song';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { perform, tap } from '../../../test/actions.ts';
+import { tap } from '../../../test/actions.ts';
 import { findCell, openBeat, touch } from '../../../test/editor.ts';
 import { createPerson } from '../../../test/person.ts';
 import { at } from '../../../test/strokes.ts';
@@ -84,7 +84,7 @@ describe('since you left', () => {
 
   /** The editor lies under Activity, and shows the song that its loop is playing. */
   function heardCell(name: string) {
-    return screen.getByRole('checkbox', { name, includeHiddenElements: true });
+    return screen.getByLabelText(name, { includeHiddenElements: true });
   }
 
   test('says who changed what', async () => {
@@ -135,13 +135,13 @@ describe('an offline edit', () => {
     await screen.findByText('An edit to “Test” was dropped. Someone had deleted that part.');
     await tap('Details');
 
-    expect(await screen.findByText('Creator added a note to a deleted track')).toBeOnTheScreen();
+    expect(await screen.findByText('Creator added a note to Dusty Kick')).toBeOnTheScreen();
   });
 
   test('that replaced a newer value gets a toast, which leads to putting that back', async () => {
     const { friend, phone, songId, savedSong } = await openBeatWithFriend();
     phone.goOffline();
-    await perform('Tempo', 'increment');
+    for (const control of ['BPM', 'Slower', 'Close']) await tap(control);
     await screen.findByText('Pending sync · 1');
     await friend.edit(songId, [updateSong(songId, { bpm: 92 })]);
 

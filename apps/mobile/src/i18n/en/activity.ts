@@ -114,7 +114,7 @@ export const activity = {
   },
 
   conflicts: {
-    title: 'Your edits that met other changes',
+    title: 'Edits of yours that clashed',
     dropped: 'Dropped. {{reason}}',
     overwrote: 'Replaced newer work.',
     putBack: 'Put theirs back',
@@ -157,7 +157,7 @@ export const activity = {
     title: 'Version',
     play: 'Play this version',
     stop: 'Stop',
-    onlyHere: 'Only you hear it. The song stays as it is.',
+    onlyHere: 'Only you hear it, and listening changes nothing.',
     silent: 'This version has no notes to play.',
     wholeSong: 'Song',
     patterns: 'Patterns',

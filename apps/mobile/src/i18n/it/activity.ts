@@ -118,7 +118,7 @@ export const activity: typeof en = {
   },
 
   conflicts: {
-    title: 'Le tue modifiche in conflitto con altre',
+    title: 'Le tue modifiche in conflitto',
     dropped: 'Scartata. {{reason}}',
     overwrote: 'Ha sovrascritto lavoro più recente.',
     putBack: 'Rimetti com’era',

@@ -21,7 +21,7 @@ interface Props {
   conflicts: readonly Conflict[];
   wording: Wording;
   rewrite: Rewrite;
-  onDismiss: () => void;
+  onDismiss: (conflicts: readonly Conflict[]) => void;
 }
 
 /** The detail behind the toast: which of my edits were dropped, and which replaced newer work. */
@@ -36,8 +36,13 @@ export function Conflicts({ conflicts, wording, rewrite, onDismiss }: Props): Re
     .slice(0, MAX_SHOWN);
   const hiddenCount = conflicts.length - shown.length;
 
+  async function putBack(conflict: Conflict & { kind: 'overwrote' }): Promise<void> {
+    const isReverted = await rewrite.revert({ version: conflict.version });
+    if (isReverted) onDismiss([conflict]);
+  }
+
   return (
-    <NewsCard title={t('conflicts.title')} onDismiss={onDismiss}>
+    <NewsCard title={t('conflicts.title')} onDismiss={() => onDismiss(conflicts)}>
       {shown.map((conflict) => {
         const { kind, seq, changes } = conflict;
         const { phrase, facts } = describeEdit(wording, {
@@ -66,7 +71,7 @@ export function Conflicts({ conflicts, wording, rewrite, onDismiss }: Props): Re
                 compact
                 label={t('conflicts.putBack')}
                 disabled={rewrite.isBusy}
-                onPress={() => void rewrite.revert({ version: conflict.version })}
+                onPress={() => void putBack(conflict)}
                 style={styles.putBack}
               />
             )}

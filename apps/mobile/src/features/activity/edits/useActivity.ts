@@ -16,6 +16,7 @@ const NO_ENTRIES: ActivityEntry[] = [];
 
 interface Activity {
   entries: DescribedEntry[];
+  /** It also knows the tracks that the entries have deleted. */
   wording: Wording;
   isPending: boolean;
   error: Error | null;
@@ -45,7 +46,18 @@ export function useActivity(openSong: OpenSong): Activity {
   const wording = useWording(openSong, sampleIds);
   const entries = useMemo(() => describeActivity(wording, data), [wording, data]);
 
-  return { entries, wording, isPending, error, retry: () => void refetch() };
+  const mentioned = entries.flatMap(({ sampler }) => sampler ?? []).reverse();
+  const samplers = new Map(
+    [...mentioned, ...wording.samplers.values()].map((sampler) => [sampler.id, sampler]),
+  );
+
+  return {
+    entries,
+    wording: { ...wording, samplers },
+    isPending,
+    error,
+    retry: () => void refetch(),
+  };
 }
 
 function sampleIdsOf({ fields, previous }: AppliedChange): string[] {

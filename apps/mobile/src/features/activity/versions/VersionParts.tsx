@@ -9,6 +9,7 @@ import {
 } from '@stepjam/core/song';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useSongState } from '../../../studio/useSong.ts';
 import { useTrackName } from '../../../studio/useTrackName.ts';
@@ -18,7 +19,7 @@ import { Button } from '../../../ui/Button.tsx';
 import { Dot } from '../../../ui/Dot.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { SectionTitle } from '../../../ui/SectionTitle.tsx';
-import { trackColor } from '../../../ui/theme.ts';
+import { space, trackColor } from '../../../ui/theme.ts';
 import { joinFacts } from '../joinFacts.ts';
 import type { Rewrite } from '../useRewrite.ts';
 import { useRole } from '../useRole.ts';
@@ -97,11 +98,11 @@ export function VersionParts({ openSong, versionId, song, rewrite }: Props): Rea
           hasChanged && (
             <Button
               compact
-              variant="link"
               label={t('version.bringBack')}
               aria-label={t('version.bringBackPart', { part: name })}
               disabled={rewrite.isBusy}
               onPress={bringBack}
+              style={styles.bringBack}
             />
           )
         }
@@ -118,3 +119,7 @@ export function VersionParts({ openSong, versionId, song, rewrite }: Props): Rea
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  bringBack: { marginRight: space.md },
+});
