@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { AccountScreen } from '../features/account/AccountScreen.tsx';
 import { ActivityScreen } from '../features/activity/ActivityScreen.tsx';
 import { VersionScreen } from '../features/activity/VersionScreen.tsx';
+import { BlockedScreen } from '../features/community/BlockedScreen.tsx';
+import { ReportScreen } from '../features/community/ReportScreen.tsx';
 import { SongEditorScreen } from '../features/editor/SongEditorScreen.tsx';
 import { NoteDetailScreen } from '../features/editor/sound/NoteDetailScreen.tsx';
 import { SamplerDetailScreen } from '../features/editor/sound/SamplerDetailScreen.tsx';
@@ -61,12 +63,14 @@ export function SignedInStack(): ReactNode {
       <Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
       <Stack.Screen name="JoinWithCode" component={JoinWithCodeScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="Blocked" component={BlockedScreen} />
       <Stack.Screen name="Credits" component={CreditsScreen} />
 
       <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
         <Stack.Screen name="SamplePicker" component={SamplePickerScreen} />
         <Stack.Screen name="UploadSample" component={UploadSampleScreen} />
         <Stack.Screen name="EditSample" component={EditSampleScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
       </Stack.Group>
 
       <Stack.Group screenOptions={FORM_SHEET}>

@@ -4,10 +4,12 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
+import Globe from 'lucide-react-native/icons/globe';
 import Music from 'lucide-react-native/icons/music';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CommunityScreen } from '../features/community/CommunityScreen.tsx';
 import { SampleLibraryScreen } from '../features/samples/SampleLibraryScreen.tsx';
 import { SongsScreen } from '../features/songs/SongsScreen.tsx';
 import type { TabRoutes } from '../navigation/routes.ts';
@@ -32,6 +34,11 @@ export function Tabs(): ReactNode {
         name="Songs"
         component={SongsScreen}
         options={tab(t('tabs.songs'), Music, 'tab-songs')}
+      />
+      <Tab.Screen
+        name="Community"
+        component={CommunityScreen}
+        options={tab(t('tabs.community'), Globe, 'tab-community')}
       />
       <Tab.Screen
         name="Samples"

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReportRequest } from '@stepjam/core/api/community';
 import type { SamplerKind } from '@stepjam/core/song';
 
 export type EditorTab = 'patterns' | 'arranger' | 'mixer';
@@ -22,6 +23,7 @@ export type Routes = {
   JoinWithCode: undefined;
   Account: undefined;
   Blocked: undefined;
+  Report: { kind: ReportRequest['kind']; id: string; name: string };
 
   /** Beside `songId`, the parameters name a place to jump to. */
   SongEditor: { songId: string; tab?: EditorTab; pattern?: number; samplerId?: string };

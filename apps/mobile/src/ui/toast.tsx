@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.faint,
     backgroundColor: colors.line,
-    boxShadow: `0 0 16px 12px ${colors.ground}`,
+    boxShadow: `0 2px 12px ${colors.scrim}`,
   },
   title: { ...typography.label, lineHeight: 20, color: colors.text },
   action: { backgroundColor: colors.panel },

@@ -1,4 +1,5 @@
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
+import Ban from 'lucide-react-native/icons/ban';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import { type ReactNode, useState } from 'react';
@@ -62,6 +63,12 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactNode
           <LanguageRow />
         </RowGroup>
         <RowGroup>
+          <ListRow
+            chevron
+            icon={Ban}
+            title={t('blocked')}
+            onPress={() => navigation.navigate('Blocked')}
+          />
           <ListRow
             chevron
             icon={AudioWaveform}

@@ -80,7 +80,7 @@ export function SignInForm({ initialEmail }: { initialEmail: string }): ReactNod
             hint={method === 'link' ? t('linkHint') : undefined}
             autoComplete="email"
             returnKeyType={method === 'link' ? 'send' : 'next'}
-            submitBehavior="submit"
+            submitBehavior={method === 'link' ? 'blurAndSubmit' : 'submit'}
             testID="sign-in-email"
             onSubmitEditing={method === 'link' ? submit : () => passwordInput.current?.focus()}
           />

@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../account/useAccount.ts';
+import { useReportAndBlock } from '../../account/useReportAndBlock.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { ErrorBanner } from '../../ui/ErrorBanner.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { LoadingState } from '../../ui/LoadingState.tsx';
+import { usePrompts } from '../../ui/prompts/PromptHost.tsx';
 import { SectionTitle } from '../../ui/SectionTitle.tsx';
 import { useAskToRemove } from './useAskToRemove.ts';
 import { useParticipants } from './useParticipants.ts';
@@ -21,9 +24,11 @@ export function Participants({
   songId: string;
   isCreator: boolean;
 }): ReactNode {
-  const { t } = useTranslation(['songSettings', 'common']);
+  const { t } = useTranslation(['songSettings', 'common', 'community']);
   const navigation = useNavigation();
   const { user } = useAccount();
+  const { openMenu } = usePrompts();
+  const { personItems } = useReportAndBlock();
   const { data: participants, error, isPending, refetch } = useParticipants(songId);
   const refresh = (): void => void refetch();
   const askToRemove = useAskToRemove(songId, refresh);
@@ -46,14 +51,25 @@ export function Participants({
             subtitle={isMe ? t('you', { role: t(`roles.${role}`) }) : t(`roles.${role}`)}
             testID={`participant-${role}`}
             actions={
-              isCreator &&
               !isMe && (
-                <IconButton
-                  icon={UserMinus}
-                  color="quiet"
-                  label={t('remove.label', { name })}
-                  onPress={() => askToRemove({ userId, name })}
-                />
+                <>
+                  {isCreator && (
+                    <IconButton
+                      icon={UserMinus}
+                      color="quiet"
+                      label={t('remove.label', { name })}
+                      onPress={() => askToRemove({ userId, name })}
+                    />
+                  )}
+                  <IconButton
+                    icon={Ellipsis}
+                    color="quiet"
+                    label={t('community:options', { name })}
+                    onPress={() =>
+                      openMenu({ title: name, items: personItems({ id: userId, displayName }) })
+                    }
+                  />
+                </>
               )
             }
           />

@@ -1,11 +1,13 @@
 import type { Visibility } from '@stepjam/core/api/songs';
 import { updateSong } from '@stepjam/core/song';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { perform, tap, type } from '../../../test/actions.ts';
 import { createPerson, type Person } from '../../../test/person.ts';
 import { launchApp } from '../../../test/phone.tsx';
 import { songLink } from '../../../test/server.ts';
+import { remixSong } from '../../api/history.ts';
+import { orThrow } from '../../api/orThrow.ts';
 import { deleteSong } from '../../api/songAccess.ts';
 
 async function songOfTwo(visibility: Visibility = 'private') {
@@ -39,13 +41,37 @@ test('the title, tempo and swing that a participant sets reach the server', asyn
   });
 });
 
-test("a friend's new title appears in the field", async () => {
+test("a friend's new title appears in the field, even after I have been in it", async () => {
   const { creator, friend, songId } = await songOfTwo();
   await openSettings(creator, songId);
+  fireEvent(screen.getByLabelText('Title'), 'blur');
 
   await friend.edit(songId, [updateSong(songId, { title: 'Theirs' })]);
 
   expect(await screen.findByDisplayValue('Theirs')).toBeOnTheScreen();
+});
+
+test("a friend's new title leaves alone the one that I am typing", async () => {
+  const { creator, friend, songId } = await songOfTwo();
+  await openSettings(creator, songId);
+  await type('Title', 'Mine');
+
+  await friend.edit(songId, [updateSong(songId, { title: 'Theirs', bpm: 90 })]);
+  await waitFor(() =>
+    expect(screen.getByLabelText('Tempo')).toHaveAccessibilityValue({ text: '90 BPM' }),
+  );
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Mine');
+});
+
+test('a remix credits its original, and leads to it', async () => {
+  const { friend, songId } = await songOfTwo('public');
+  const remix = await orThrow(remixSong(friend.http, songId, { title: 'Mine' }));
+  await openSettings(friend, remix.id);
+
+  await tap(/Remix of “Test”.*by Creator/);
+
+  expect(await screen.findByRole('heading', { name: 'Test' })).toBeOnTheScreen();
 });
 
 test('a song goes public once that is confirmed', async () => {

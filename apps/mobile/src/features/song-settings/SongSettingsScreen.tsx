@@ -13,6 +13,7 @@ import { space } from '../../ui/theme.ts';
 import { DeleteOrLeaveButton } from './DeleteOrLeaveButton.tsx';
 import { GrooveFields } from './GrooveFields.tsx';
 import { Participants } from './Participants.tsx';
+import { RemixCreditRow } from './RemixCreditRow.tsx';
 import { TitleForm } from './TitleForm.tsx';
 import { VisibilitySetting } from './VisibilitySetting.tsx';
 
@@ -30,6 +31,7 @@ export function SongSettingsScreen({ route }: ScreenProps<'SongSettings'>): Reac
         <ScrollView keyboardShouldPersistTaps="handled" testID="song-settings">
           <View style={styles.fields}>
             <TitleForm openSong={openSong} />
+            {details.remixOf && <RemixCreditRow original={details.remixOf} />}
             <VisibilitySetting
               openSong={openSong}
               visibility={details.visibility}

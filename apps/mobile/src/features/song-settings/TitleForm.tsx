@@ -1,6 +1,6 @@
 import { MAX_TITLE_LENGTH, settingsSchema, updateSong } from '@stepjam/core/song';
 import { useSelector } from '@tanstack/react-form';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSong } from '../../studio/useSong.ts';
@@ -25,6 +25,11 @@ export function TitleForm({ openSong }: { openSong: OpenSong }): ReactNode {
   });
   const isChanged = useSelector(form.store, ({ values }) => values.title !== title);
   useDiscardPrompt(isChanged);
+
+  // Someone else's new title takes over the field, unless I am typing one.
+  useEffect(() => {
+    if (!form.state.isDirty) form.reset({ title });
+  }, [form, title]);
 
   return (
     <form.AppForm>

@@ -2,7 +2,7 @@ export const signIn = {
   tagline: 'Make beats together, step by step.',
   expired: 'You were signed out. Sign in again, and any unsent edits will sync.',
   toOpenSong: 'Sign in to open the song.',
-  toJoinSong: 'You’re invited to a song. Sign in to join it.',
+  toJoinSong: 'You’re invited. Sign in to join.',
   method: { label: 'How to sign in', password: 'With password', link: 'With e-mail link' },
   password: 'Password',
   passwordHint:

@@ -1,5 +1,6 @@
 export const songSettings = {
   title: 'Song settings',
+  remix: { of: 'Remix of “{{title}}”', by: 'by {{name}}' },
   goPublic: {
     title: 'Make this song public?',
     message: 'Anyone will be able to find, play and edit it. Its history up to now stays private.',

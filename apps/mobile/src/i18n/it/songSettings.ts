@@ -2,6 +2,7 @@ import type { songSettings as en } from '../en/songSettings.ts';
 
 export const songSettings: typeof en = {
   title: 'Impostazioni del brano',
+  remix: { of: 'Remix di «{{title}}»', by: 'di {{name}}' },
   goPublic: {
     title: 'Rendere pubblico il brano?',
     message:
