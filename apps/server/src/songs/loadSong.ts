@@ -1,47 +1,58 @@
 import {
+  cellKey,
   fromContent,
   songContentSchema,
+  trackKey,
   type Note,
   type Song,
   type Tone,
+  type Track,
+  type TrackPlace,
 } from '@stepjam/core/song';
 import { sql } from 'kysely';
 
 import type { Tx } from '../db/database.ts';
 
-type NoteRow = Omit<Note, keyof Tone> & { overrides: Partial<Tone> | null };
-
-const contentWithoutNotesSchema = songContentSchema.omit({ notes: true });
+interface TrackRow extends TrackPlace {
+  notes: [number, number, number, number, number, number, Partial<Tone> | null][];
+}
 
 /** Takes several queries, so the transaction must hold the song's lock or read one snapshot. */
 export async function loadSong(tx: Tx, songId: string): Promise<Song> {
   const rowsOf = (table: 'patterns' | 'samplers' | 'slots'): Promise<object[]> =>
     tx.selectFrom(table).selectAll().where('songId', '=', songId).execute();
 
-  const content = contentWithoutNotesSchema.parse({
+  const withoutNotes = songContentSchema.parse({
     ...(await tx.selectFrom('songs').selectAll().where('id', '=', songId).executeTakeFirst()),
     patterns: await rowsOf('patterns'),
     samplers: await rowsOf('samplers'),
     arrangement: await rowsOf('slots'),
+    notes: [],
   });
 
-  return fromContent(songId, { ...content, notes: await loadNotes(tx, songId) });
+  return { ...fromContent(songId, withoutNotes), tracks: await loadTracks(tx, songId) };
 }
 
-/** The query names the fields itself: renaming them row by row would double the time it takes. */
-async function loadNotes(tx: Tx, songId: string): Promise<Note[]> {
-  const { rows } = await sql<NoteRow>`
-    select pattern, sampler_id as "samplerId", step, pitch, length_steps as "lengthSteps",
-      velocity, pitch_offset as "pitchOffset", roll, overrides
+/** One row a track: the driver takes far longer over a row than over a few numbers of JSON. */
+async function loadTracks(tx: Tx, songId: string): Promise<Map<string, Track>> {
+  const { rows } = await sql<TrackRow>`
+    select pattern, sampler_id, json_agg(
+      json_build_array(step, pitch, length_steps, velocity, pitch_offset, roll, overrides)
+    ) as notes
     from notes
     where song_id = ${songId}
-  `.execute(tx.withoutPlugins());
+    group by sampler_id, pattern
+  `.execute(tx);
 
-  return rows.map(toNote);
+  return new Map(rows.map((row) => [trackKey(row), toTrack(row)]));
 }
 
-function toNote(row: NoteRow): Note {
-  const { pattern, samplerId, step, pitch, lengthSteps, velocity, pitchOffset, roll } = row;
-  const note = { pattern, samplerId, step, pitch, lengthSteps, velocity, pitchOffset, roll };
-  return row.overrides ? { ...note, ...row.overrides } : note;
+function toTrack({ pattern, samplerId, notes }: TrackRow): Track {
+  const track = new Map<number, Note>();
+
+  for (const [step, pitch, lengthSteps, velocity, pitchOffset, roll, overrides] of notes) {
+    const note = { pattern, samplerId, step, pitch, lengthSteps, velocity, pitchOffset, roll };
+    track.set(cellKey(note), overrides ? { ...note, ...overrides } : note);
+  }
+  return track;
 }

@@ -1,3 +1,4 @@
+import { unpackSong } from '@stepjam/core/api/packedSong';
 import { MAX_SONGS_PER_USER } from '@stepjam/core/api/songs';
 import { createNote } from '@stepjam/core/song';
 import { kickAt, numberedId } from '@stepjam/core/test/songs';
@@ -55,6 +56,15 @@ test('of several requests for the last song that an account may hold, one succee
   const replies = await Promise.all([1, 2, 3].map(() => creator.post('/songs', { title: 'Last' })));
 
   expect(replies.map((reply) => reply.statusCode).sort()).toEqual([200, 409, 409]);
+});
+
+test('a song read with packed notes is the same song', async () => {
+  const song = await startSong(server);
+  await sendEdit(song.creator, song, createNote(kickAt(0)));
+
+  const reply = await song.creator.get(`${song.path}?notes=packed`);
+
+  expect(unpackSong(reply.json())).toEqual(await getSong(song));
 });
 
 test('a stranger cannot read a private song', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { packSong, packedSongSchema } from '@stepjam/core/api/packedSong';
 import {
   createSongRequestSchema,
   seenRequestSchema,
@@ -73,19 +74,22 @@ export function registerSongRoutes(app: App, dependencies: SongDependencies): vo
         summary: 'Read a whole song',
         params: songParamsSchema,
         querystring: songQuerySchema,
-        response: { 200: songReplySchema },
+        response: { 200: songReplySchema.or(packedSongSchema) },
       },
       // Every note has passed the song's rules. Checking them all again would double the time.
       serializerCompiler: () => JSON.stringify,
     },
-    (request) => {
+    async (request) => {
       const { userId } = callerOf(request);
-      const reader = {
-        songId: request.params.id,
+      const { clientId = null, notes } = request.query;
+      const reader = { songId: request.params.id, userId, clientId };
+
+      const song = await database.asUser(
         userId,
-        clientId: request.query.clientId ?? null,
-      };
-      return database.asUser(userId, (tx) => readSong(tx, songCache, reader), 'repeatable read');
+        (tx) => readSong(tx, songCache, reader),
+        'repeatable read',
+      );
+      return notes === 'packed' ? packSong(song) : song;
     },
   );
 

@@ -108,7 +108,11 @@ const songStatusSchema = z.object({
 export type SongStatus = z.infer<typeof songStatusSchema>;
 
 /** `GET /songs/:id` */
-export const songQuerySchema = z.object({ clientId: clientIdSchema.optional() });
+export const songQuerySchema = z.object({
+  clientId: clientIdSchema.optional(),
+  /** Asks for `packedSongSchema` instead. */
+  notes: z.literal('packed').optional(),
+});
 
 export const songReplySchema = z.object({
   ...songStatusSchema.shape,
@@ -118,7 +122,7 @@ export const songReplySchema = z.object({
 export type SongReply = z.infer<typeof songReplySchema>;
 
 /** `GET /songs/:id/edits`: catching up, and the poll of a phone that has no socket. */
-export const editsSinceQuerySchema = songQuerySchema.extend({
+export const editsSinceQuerySchema = songQuerySchema.pick({ clientId: true }).extend({
   since: z.coerce.number().pipe(versionSchema),
 });
 
