@@ -25,14 +25,19 @@ export function EntryList({ filter, search, listening }: Props): ReactNode {
   const { t } = useTranslation('community');
   const timeAgo = useTimeAgo();
   const openMenu = useEntryMenu();
-  const { data: entries, error, refetch, hasNextPage, fetchNextPage } = useEntries(filter, search);
+  const query = useEntries(filter, search);
+  const { data: entries, error, refetch } = query;
   const [isRefreshing, setIsRefreshing] = useState(false);
   const retry = (): void => void refetch();
 
   if (!entries) return error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />;
 
   const isSearching = search.trim() !== '';
-  const canLoadMore = hasNextPage && !error;
+  const canLoadMore = query.hasNextPage && !error;
+
+  function loadMore(): void {
+    if (canLoadMore && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
 
   async function refresh(): Promise<void> {
     setIsRefreshing(true);
@@ -66,7 +71,7 @@ export function EntryList({ filter, search, listening }: Props): ReactNode {
             onRefresh={() => void refresh()}
           />
         }
-        onEndReached={canLoadMore ? () => void fetchNextPage() : undefined}
+        onEndReached={loadMore}
         ListFooterComponent={canLoadMore ? <LoadingState /> : null}
         ListEmptyComponent={
           isSearching ? (

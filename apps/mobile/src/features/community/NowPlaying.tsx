@@ -1,5 +1,5 @@
 import type { CommunityEntry } from '@stepjam/core/api/community';
-import Square from 'lucide-react-native/icons/square';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,7 +37,7 @@ export function NowPlaying({ entry: { title, render }, isLoading, onStop }: Prop
           {clockTime(elapsedSeconds)} / {clockTime(render.durationMs / 1000)}
         </Text>
       )}
-      <IconButton icon={Square} label={t('stop')} onPress={onStop} />
+      <IconButton icon={CircleStop} label={t('stop')} onPress={onStop} />
     </View>
   );
 }

@@ -45,6 +45,7 @@ export const samples = {
   picker: {
     add: { drum: 'Add a drum', instrument: 'Add an instrument' },
     swap: 'Change sound',
+    replace: 'Replace {{name}}',
     use: 'Use {{name}}',
     onlyYou: 'Only you hear it until you use it.',
     playLoop: 'Try it in the loop',

@@ -50,6 +50,7 @@ export const samples: typeof en = {
   picker: {
     add: { drum: 'Aggiungi batteria', instrument: 'Aggiungi strumento' },
     swap: 'Cambia suono',
+    replace: 'Sostituisci {{name}}',
     use: 'Usa {{name}}',
     onlyYou: 'Finché non lo usi, lo senti solo tu.',
     playLoop: 'Provalo nel loop',

@@ -42,18 +42,23 @@ function useCommunitySamples(
   const { http } = useAccount();
   const search = useDebounced(typed.trim());
 
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['community-samples', search, category],
-    queryFn: ({ pageParam: cursor }: { pageParam: string | undefined }) =>
-      orThrow(listSamples(http, { source: 'community', search, category, cursor })),
-    initialPageParam: undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-    select: ({ pages }) => pages.flatMap(({ samples }) => samples),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-    enabled,
-  });
+  const { data, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = useInfiniteQuery(
+    {
+      queryKey: ['community-samples', search, category],
+      queryFn: ({ pageParam: cursor }: { pageParam: string | undefined }) =>
+        orThrow(listSamples(http, { source: 'community', search, category, cursor })),
+      initialPageParam: undefined,
+      getNextPageParam: ({ nextCursor }) => nextCursor,
+      select: ({ pages }) => pages.flatMap(({ samples }) => samples),
+      placeholderData: keepPreviousData,
+      gcTime: 0,
+      enabled,
+    },
+  );
 
-  const loadMore = (): void => void fetchNextPage();
+  function loadMore(): void {
+    if (!isFetchingNextPage) void fetchNextPage();
+  }
+
   return { samples: data, error, refetch, loadMore: hasNextPage && !error ? loadMore : undefined };
 }

@@ -48,7 +48,7 @@ export function SwapSound({ openSong, samplerId }: Props): ReactNode {
     <>
       <Header
         leading="close"
-        title={t('picker.swap')}
+        title={current ? t('picker.replace', { name: current.name }) : t('picker.swap')}
         subtitle={
           <Text variant="caption" color="quiet">
             {t('picker.onlyYou')}
