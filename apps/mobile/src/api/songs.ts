@@ -1,3 +1,4 @@
+import { packedSongSchema, unpackSong, type PackedTrack } from '@stepjam/core/api/packedSong';
 import {
   songListReplySchema,
   type CreateSongRequest,
@@ -26,6 +27,9 @@ const SLOW_UPLOAD_BYTES_PER_SECOND = 16_000;
 /** The server has checked every note, and checking them again would freeze a phone for seconds. */
 export const uncheckedNotes = { notes: z.custom<Note[]>(Array.isArray) };
 export const wholeSongSchema = songReplySchema.extend(uncheckedNotes);
+const uncheckedPackedSongSchema = packedSongSchema.extend({
+  tracks: z.custom<PackedTrack[]>(Array.isArray),
+});
 
 export function listSongs(http: Http): ResultAsync<SongSummary[], ApiFailure> {
   return http
@@ -45,15 +49,17 @@ export function getSong(
   songId: string,
   clientId?: string,
 ): ResultAsync<SongReply, ApiFailure> {
-  return http.call(
-    {
-      method: 'GET',
-      path: `/songs/${songId}`,
-      query: { clientId },
-      timeoutMs: WHOLE_SONG_TIMEOUT_MS,
-    },
-    wholeSongSchema,
-  );
+  return http
+    .call(
+      {
+        method: 'GET',
+        path: `/songs/${songId}`,
+        query: { clientId, notes: 'packed' },
+        timeoutMs: WHOLE_SONG_TIMEOUT_MS,
+      },
+      uncheckedPackedSongSchema,
+    )
+    .map(unpackSong);
 }
 
 export function getEditsSince(

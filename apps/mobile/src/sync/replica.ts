@@ -13,7 +13,7 @@ import { err, ok, type Result } from 'neverthrow';
 import type { Outbox, PendingEdit } from './outbox.ts';
 
 /** The version of a song that is not on this phone yet. */
-export const NOT_LOADED = -1;
+const NOT_LOADED = -1;
 
 /** The song as the server had it at one version. */
 interface Confirmed {

@@ -10,7 +10,7 @@ import { lostAccessOf } from './lostAccess.ts';
 import type { Conflict, DropReason } from './types.ts';
 
 /** The server's answer to the outbox's edits up to `lastSeq`. */
-export interface Answer extends EditsReply {
+interface Answer extends EditsReply {
   lastSeq: number;
 }
 

@@ -3,7 +3,7 @@ import { createSampler, fromContent, orderedNotes, toContent, trackOf } from '@s
 import { KICK } from '@stepjam/core/test/songs';
 import { expect } from 'vitest';
 
-import { useFileResource } from '../../../server/test/fileResource.ts';
+import { useFileResource as resourceForFile } from '../../../server/test/fileResource.ts';
 import { startStack } from '../../../server/test/stack.ts';
 import { TEST_PASSWORD, uniqueEmail } from '../../../server/test/testClient.ts';
 import { createHttp } from '../../src/api/http.ts';
@@ -16,7 +16,7 @@ export type Account = Awaited<ReturnType<typeof signIn>>;
 
 /** A server process and a database for the tests of one file. */
 export function stackForFile(variables?: Record<string, string>) {
-  return useFileResource(async () => {
+  return resourceForFile(async () => {
     const stack = await startStack(variables);
     return { ...stack, close: () => stack.stop() };
   });

@@ -3,6 +3,7 @@ import {
   orderedSamplers,
   PATTERN_NUMBERS,
   patternLength,
+  patternsWithNotes,
   trackKey,
   type Sampler,
   type Song,
@@ -23,7 +24,7 @@ import { space, trackColor } from '../../../ui/theme.ts';
 import { joinFacts } from '../joinFacts.ts';
 import type { Rewrite } from '../useRewrite.ts';
 import { useRole } from '../useRole.ts';
-import { notesInPattern, notesOfSampler, patternsWithNotes } from './noteCounts.ts';
+import { notesInPattern, notesOfSampler } from './noteCounts.ts';
 
 interface Props {
   openSong: OpenSong;

@@ -1,6 +1,6 @@
 import type { SavedVersion } from '@stepjam/core/api/history';
 import { playedSlots, type PlayRange } from '@stepjam/core/music';
-import type { Song } from '@stepjam/core/song';
+import { patternsWithNotes, type Song } from '@stepjam/core/song';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { useState, type ReactNode } from 'react';
@@ -14,7 +14,6 @@ import { Card } from '../../../ui/Card.tsx';
 import { Chip } from '../../../ui/Chip.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { space } from '../../../ui/theme.ts';
-import { patternsWithNotes } from './noteCounts.ts';
 
 interface Choice {
   label: string;

@@ -17,7 +17,3 @@ export function notesOfSampler(song: Song, samplerId: string): number {
     PATTERN_NUMBERS.map((pattern) => ({ pattern, samplerId })),
   );
 }
-
-export function patternsWithNotes(song: Song): number[] {
-  return PATTERN_NUMBERS.filter((pattern) => notesInPattern(song, pattern) > 0);
-}
