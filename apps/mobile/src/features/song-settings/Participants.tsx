@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../account/useAccount.ts';
 import { useReportAndBlock } from '../../account/useReportAndBlock.ts';
+import { usePersonName } from '../../i18n/usePersonName.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { ErrorBanner } from '../../ui/ErrorBanner.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
@@ -24,7 +25,8 @@ export function Participants({
   songId: string;
   isCreator: boolean;
 }): ReactNode {
-  const { t } = useTranslation(['songSettings', 'common', 'community']);
+  const { t } = useTranslation(['songSettings', 'community']);
+  const nameOf = usePersonName();
   const navigation = useNavigation();
   const { user } = useAccount();
   const { openMenu } = usePrompts();
@@ -40,7 +42,7 @@ export function Participants({
       {error && <ErrorBanner error={error} onRetry={refresh} />}
 
       {participants?.map(({ userId, displayName, role }) => {
-        const name = displayName || t('common:unnamedUser');
+        const name = nameOf({ displayName });
         const isMe = userId === user.id;
 
         return (

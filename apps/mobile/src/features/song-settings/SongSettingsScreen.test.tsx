@@ -68,8 +68,9 @@ test('a remix credits its original, and leads to it', async () => {
   const { friend, songId } = await songOfTwo('public');
   const remix = await orThrow(remixSong(friend.http, songId, { title: 'Mine' }));
   await openSettings(friend, remix.id);
+  await screen.findByText('by Creator');
 
-  await tap(/Remix of “Test”.*by Creator/);
+  await tap(/Remix of “Test”/);
 
   expect(await screen.findByRole('heading', { name: 'Test' })).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/useAccount.ts';
 import { orThrow } from '../../api/orThrow.ts';
 import { listParticipants, setVisibility } from '../../api/songAccess.ts';
+import { usePersonName } from '../../i18n/usePersonName.ts';
 import type { OpenSong } from '../../sync/types.ts';
 import { usePrompts } from '../../ui/prompts/PromptHost.tsx';
 import { useFailureToast } from '../../ui/useFailureToast.ts';
@@ -20,7 +21,8 @@ interface Props {
 
 /** Never queued, and always asked about, so that a song cannot go public by accident. */
 export function VisibilitySetting({ openSong, visibility, isCreator }: Props): ReactNode {
-  const { t } = useTranslation(['songSettings', 'common']);
+  const { t } = useTranslation('songSettings');
+  const nameOf = usePersonName();
   const { http } = useAccount();
   const { confirm } = usePrompts();
   const participants = useParticipants(openSong.id);
@@ -45,9 +47,7 @@ export function VisibilitySetting({ openSong, visibility, isCreator }: Props): R
   }
 
   function askToGoPrivate(everyone: Participant[]): void {
-    const names = everyone
-      .filter(({ joinedByEditing }) => joinedByEditing)
-      .map(({ displayName }) => displayName || t('common:unnamedUser'));
+    const names = everyone.filter(({ joinedByEditing }) => joinedByEditing).map(nameOf);
 
     confirm({
       title: t('goPrivate.title'),
