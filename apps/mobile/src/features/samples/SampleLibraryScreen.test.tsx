@@ -6,17 +6,17 @@ import { createPerson, type Person } from '../../../test/person.ts';
 import { launchApp } from '../../../test/phone.tsx';
 import { uploadSample, uploadSamples, uploadsOf } from '../../../test/samples.ts';
 
-async function openLibrary(person: Person, source = 'Built-in') {
+async function openLibrary(person: Person, source = 'builtin') {
   const phone = launchApp({ signedInAs: person });
   await tap('Samples');
-  await tap(source);
+  fireEvent.press(await screen.findByTestId(`source-${source}`));
   return phone;
 }
 
 async function openMenuOfMyUpload(shared = false) {
   const uploader = await createPerson('Uploader');
   await uploadSample(uploader, { name: 'Doorbell', shared });
-  await openLibrary(uploader, 'Mine');
+  await openLibrary(uploader, 'mine');
   await tap('Options for Doorbell');
   return uploader;
 }
@@ -81,7 +81,7 @@ test('Community finds what others have shared, and not what they keep to themsel
   const friend = await createPerson('Friend');
   await uploadSample(friend, { name: `Caffè ${friend.user.id}`, shared: true });
   await uploadSample(friend, { name: `Secret caffè ${friend.user.id}` });
-  await openLibrary(await createPerson('Listener'), 'Community');
+  await openLibrary(await createPerson('Listener'), 'community');
 
   await type('Search sounds', `CAFFE ${friend.user.id}`);
 
@@ -93,7 +93,7 @@ test('Community loads its next page at the end of the list', async () => {
   const name = friend.user.id;
   await uploadSample(listener, { name, shared: true });
   await uploadSamples(friend, PAGE_SIZE, { name, shared: true });
-  await openLibrary(listener, 'Community');
+  await openLibrary(listener, 'community');
   await type('Search sounds', name);
 
   await waitFor(() => {

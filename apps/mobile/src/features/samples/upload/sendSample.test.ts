@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { createAppSignals } from '../../../../test/appSignals.ts';
 import { createKeyValueStore } from '../../../../test/keyValueStore.ts';
-import { signUp, useStack } from '../../../../test/sync/server.ts';
+import { signUp, stackForFile } from '../../../../test/sync/server.ts';
 import { createStoredQueries } from '../../../account/storedQueries.ts';
 import { createFolder } from '../../../sync/folder.ts';
 import { sendSample } from './sendSample.ts';
@@ -11,7 +11,7 @@ import { suggestDetails } from './suggestDetails.ts';
 
 const FOUR_CHUNKS = plainWav({ ...toneFormat(44_100, 16, 1), frameCount: (1024 * 1024 - 44) / 2 });
 
-const stack = useStack();
+const stack = stackForFile();
 
 /** Stops an upload halfway. Each later attempt is made by an app that has been started anew. */
 async function interruptUpload() {
