@@ -37,8 +37,11 @@ create index community_samples on samples (created_at, id)
 where source = 'user' and shared and deleted_at is null;
 create index community_samples_by_category on samples (category, created_at, id)
 where source = 'user' and shared and deleted_at is null;
-create index community_samples_by_name on samples using gin (search_name gin_trgm_ops)
+create index community_samples_by_trigram on samples using gin (search_name gin_trgm_ops)
 with (fastupdate = off) where source = 'user' and shared and deleted_at is null;
+-- The planner takes no statistics from a partial index, so this one covers every row.
+create index samples_by_short_piece on samples using gin (short_pieces(search_name))
+with (fastupdate = off);
 
 create trigger remove_file after delete on samples for each row execute function remove_file();
 

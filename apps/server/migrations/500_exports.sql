@@ -29,8 +29,6 @@ create table publications (
   published_at timestamptz(3) not null default now()
 );
 
-create index on publications (published_at, id);
-
 alter table exports enable row level security;
 grant select, delete on exports to stepjam_user;
 grant insert (song_id, user_id, credits_musescore) on exports to stepjam_user;

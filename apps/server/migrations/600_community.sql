@@ -1,23 +1,72 @@
-alter table songs
-  add search_title text not null generated always as (search_form(title)) stored,
-  -- When it first became public, which is its place in Community. Switching back and forth does
-  -- not lift it to the top again.
-  add listed_at timestamptz(3);
+-- What Community lists: each song that has been public, and each published render. Triggers copy
+-- here all that a page is chosen by, so that one narrow table answers every search.
+create table listings (
+  id uuid primary key generated always as (coalesce(publication_id, song_id)) stored,
+  song_id uuid not null references songs on delete cascade,
+  publication_id uuid unique references publications on delete cascade,
+  -- A song keeps its row while private, so switching back and forth does not lift it to the top.
+  -- To the millisecond, so that a page's cursor holds it exactly.
+  listed_at timestamptz(3) not null default now(),
+
+  owner_id uuid,
+  search_title text,
+  is_shown boolean not null default false
+);
+
+create index on listings (song_id);
+create index newest_listings on listings (listed_at, id) where is_shown;
+create index newest_renders on listings (listed_at, id) where is_shown and publication_id is not null;
+
+-- The planner takes no statistics from a partial index, so the second covers every row.
+create index listings_by_trigram on listings using gin (search_title gin_trgm_ops)
+with (fastupdate = off) where is_shown;
+create index listings_by_short_piece on listings using gin (short_pieces(search_title))
+with (fastupdate = off);
+
+create function refresh_listings(song songs) returns void language sql
+begin atomic
+  update listings
+  set owner_id = (song).owner_id,
+    search_title = search_form((song).title),
+    is_shown = (song).deleted_at is null
+      and ((song).visibility = 'public' or publication_id is not null)
+  where song_id = (song).id;
+end;
 
 create function list_song() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
 begin
-  update songs set listed_at = now() where id = new.id;
+  if new.visibility = 'public' then
+    insert into listings (song_id) values (new.id) on conflict do nothing;
+  end if;
+
+  perform refresh_listings(new);
   return null;
 end $$;
 
--- Any BEFORE trigger on songs would make PostgreSQL work out search_title again on every edit.
-create trigger list_song after insert or update of visibility on songs
-for each row when (new.visibility = 'public' and new.listed_at is null)
+create trigger list_new_song after insert on songs
+for each row when (new.visibility = 'public') execute function list_song();
+
+create trigger list_changed_song after update of title, visibility, owner_id, deleted_at on songs
+for each row when (
+  (old.title, old.visibility, old.owner_id, old.deleted_at)
+  is distinct from (new.title, new.visibility, new.owner_id, new.deleted_at)
+)
 execute function list_song();
 
-create index community_songs on songs (listed_at, id)
-where visibility = 'public' and deleted_at is null;
+create function list_render() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  song songs;
+begin
+  -- Without the lock, a change to the song that is under way would miss the new row.
+  select * into song from songs
+  where id = (select song_id from exports where id = new.export_id)
+  for share;
 
--- Private songs are in it too, because their published renders are found by title.
-create index songs_by_title on songs using gin (search_title gin_trgm_ops) with (fastupdate = off);
+  insert into listings (song_id, publication_id, listed_at) values (song.id, new.id, new.published_at);
+  perform refresh_listings(song);
+  return null;
+end $$;
+
+create trigger list_render after insert on publications for each row execute function list_render();

@@ -1,6 +1,7 @@
 import { PAGE_SIZE } from '@stepjam/core/api/paging';
 import { beforeAll, beforeEach, expect, it } from 'vitest';
 
+import { bringIn } from '../../test/invitations.ts';
 import { publishExport, uploadExport } from '../../test/media.ts';
 import type { TestUser } from '../../test/testClient.ts';
 import { useTestServer } from '../../test/testServer.ts';
@@ -57,6 +58,34 @@ it('leaves out a deleted song and its render', async () => {
   await creator.delete(`/songs/${songId}`);
 
   expect(await listed()).toEqual([]);
+});
+
+it('keeps only the render of a song that turns private', async () => {
+  const songId = await createSong('Withdrawn');
+  await publishExport(creator, songId);
+
+  await creator.put(`/songs/${songId}/fields`, { visibility: 'private' });
+
+  expect(await listed()).toEqual(['render: Withdrawn']);
+});
+
+it('leaves out a render that was unpublished', async () => {
+  const { id } = await publishExport(creator, await createSong('Secret', 'private'));
+
+  await creator.put(`/exports/${id}/publication`, { published: false });
+
+  expect(await listed()).toEqual([]);
+});
+
+it('hides a song that has passed to someone whom the viewer blocks', async () => {
+  const [leaver, heir] = [await server.signUp('leaver'), await server.signUp('heir')];
+  const { id } = (await leaver.post('/songs', { title: 'Heirloom', visibility: 'public' })).json();
+  await bringIn(leaver, id, heir);
+  await stranger.put(`/blocks/${heir.id}`);
+
+  await leaver.delete('/me');
+
+  expect([(await page({}, creator)).entries.length, await listed()]).toEqual([1, []]);
 });
 
 it('counts a song as new from when it was first made public', async () => {

@@ -4,8 +4,8 @@ import type {
   communityQuerySchema,
   Render,
 } from '@stepjam/core/api/community';
-import { thumbnailSchema } from '@stepjam/core/api/songs';
-import { sql, type Kysely, type RawBuilder } from 'kysely';
+import type { Thumbnail } from '@stepjam/core/api/songs';
+import { sql, type Kysely } from 'kysely';
 import type { z } from 'zod';
 
 import { matchesSearch, paged, toPage } from '../db/paging.ts';
@@ -13,120 +13,107 @@ import type { DB } from '../db/schema.ts';
 import { listeningUrl, publicAudioUrl } from '../exports/publicUrls.ts';
 import { isBlockedBy } from './isBlockedBy.ts';
 
-const SONG_COLUMNS = ['title', 'bpm', 'thumbnail', 'ownerId', 'displayName'] as const;
-const RENDER_COLUMNS = ['publications.id', 'songId', 'durationMs', 'sizeBytes'] as const;
+type StoredRender = Pick<Render, 'id' | 'durationMs' | 'sizeBytes'>;
 
-interface Listing extends z.output<typeof communityQuerySchema> {
+/** A listed render itself, or the latest one of a listed song. */
+const RENDER = sql<StoredRender | null>`(
+  select json_build_object('id', publications.id, 'durationMs', duration_ms, 'sizeBytes', size_bytes)
+  from publications join exports on exports.id = export_id
+  where publications.id = coalesce(page.publication_id, (
+    select publication_id from listings
+    where song_id = page.song_id and publication_id is not null
+    order by listed_at desc limit 1
+  ))
+)`;
+
+interface Query extends z.output<typeof communityQuerySchema> {
   viewerId: string;
   serverUrl: string;
+}
+
+interface Listing {
+  id: string;
+  songId: string;
+  listedAt: Date;
+  title: string;
+  bpm: number;
+  thumbnail: Thumbnail;
+  ownerId: string;
+  displayName: string;
+  mayOpen: boolean;
+  render: StoredRender | null;
 }
 
 /**
  * One page of public songs and published renders. It acts as the owner, because a private song's
  * render shows a title that the policies would hide.
  */
-export async function listCommunity(db: Kysely<DB>, listing: Listing): Promise<CommunityPage> {
-  const [songs, renders] = await Promise.all([
-    listing.kind === 'render' ? [] : listPublicSongs(db, listing),
-    listing.kind === 'song' ? [] : listRenders(db, listing),
-  ]);
+export async function listCommunity(db: Kysely<DB>, query: Query): Promise<CommunityPage> {
+  const listings = await readListings(db, query);
+  const entries = listings.map((listing) => toEntry(listing, query.serverUrl));
 
-  const entries = [...songs, ...renders].sort(newestFirst);
   const { rows, nextCursor } = toPage(entries, ({ id, listedAt }) => ({ id, time: listedAt }));
   return { entries: rows, nextCursor };
 }
 
-function newestFirst(a: CommunityEntry, b: CommunityEntry): number {
-  return a.listedAt + a.id > b.listedAt + b.id ? -1 : 1;
-}
-
-function isSongListed({ viewerId, search }: Listing): RawBuilder<boolean> {
-  return sql`songs.deleted_at is null
-    and not ${isBlockedBy(viewerId, 'songs.ownerId')}
-    and ${matchesSearch('songs.searchTitle', search)}`;
-}
-
-async function listPublicSongs(db: Kysely<DB>, listing: Listing): Promise<CommunityEntry[]> {
-  const publicSongs = db
-    .selectFrom('songs')
-    .innerJoin('users', 'users.id', 'songs.ownerId')
-    .select(({ ref }) => ['songs.id', ...SONG_COLUMNS, ref('listedAt').$notNull().as('listedAt')])
-    .where('visibility', '=', 'public')
-    .where(isSongListed(listing));
-
-  const rows = await paged(
-    publicSongs,
-    { time: 'listedAt', id: 'songs.id' },
-    listing.cursor,
-  ).execute();
-  const renders = await latestRenders(
-    db,
-    rows.map(({ id }) => id),
-    listing.serverUrl,
-  );
-
-  return rows.map((row) => ({
-    kind: 'song',
-    id: row.id,
-    title: row.title,
-    creator: { id: row.ownerId, displayName: row.displayName },
-    listedAt: row.listedAt.toISOString(),
-    song: { id: row.id, bpm: row.bpm, thumbnail: thumbnailSchema.parse(row.thumbnail) },
-    render: renders.get(row.id) ?? null,
-  }));
-}
-
-async function latestRenders(
+/** The page is chosen first, so that only its own rows are joined, however many match. */
+function readListings(
   db: Kysely<DB>,
-  songIds: string[],
-  serverUrl: string,
-): Promise<Map<string, Render>> {
-  const rows = await db
-    .selectFrom('publications')
-    .innerJoin('exports', 'exports.id', 'publications.exportId')
-    .select(RENDER_COLUMNS)
-    .distinctOn('songId')
-    .where('songId', '=', sql<string>`any(${songIds})`)
-    .orderBy('songId')
-    .orderBy('publishedAt', 'desc')
-    .execute();
+  { viewerId, kind, search, cursor }: Query,
+): Promise<Listing[]> {
+  const matching = db
+    .selectFrom('listings')
+    .select(['id', 'songId', 'publicationId', 'listedAt'])
+    .where('isShown', '=', true)
+    .where(matchesSearch('searchTitle', search))
+    .where(({ not }) => not(isBlockedBy(viewerId, 'ownerId')))
+    .$if(kind === 'song', (query) => query.where('publicationId', 'is', null))
+    .$if(kind === 'render', (query) => query.where('publicationId', 'is not', null));
 
-  return new Map(rows.map((row) => [row.songId, toRender(row, serverUrl)]));
-}
+  const mayOpen = sql<boolean>`
+    visibility = 'public' or song_standing(songs.id, ${viewerId}) <> 'outsider'
+  `;
 
-async function listRenders(db: Kysely<DB>, listing: Listing): Promise<CommunityEntry[]> {
-  const mayOpen = sql<boolean>`song_standing(songs.id, ${listing.viewerId}) <> 'outsider'`;
-  const published = db
-    .selectFrom('publications')
-    .innerJoin('exports', 'exports.id', 'publications.exportId')
-    .innerJoin('songs', 'songs.id', 'exports.songId')
+  return db
+    .selectFrom(paged(matching, { time: 'listedAt', id: 'id' }, cursor).as('page'))
+    .innerJoin('songs', 'songs.id', 'page.songId')
     .innerJoin('users', 'users.id', 'songs.ownerId')
-    .select([...RENDER_COLUMNS, ...SONG_COLUMNS, 'publishedAt', mayOpen.as('mayOpen')])
-    .where(isSongListed(listing));
-
-  const rows = await paged(
-    published,
-    { time: 'publishedAt', id: 'publications.id' },
-    listing.cursor,
-  ).execute();
-
-  return rows.map((row) => ({
-    kind: 'render',
-    id: row.id,
-    title: row.title,
-    creator: { id: row.ownerId, displayName: row.displayName },
-    listedAt: row.publishedAt.toISOString(),
-    song: row.mayOpen
-      ? { id: row.songId, bpm: row.bpm, thumbnail: thumbnailSchema.parse(row.thumbnail) }
-      : null,
-    render: toRender(row, listing.serverUrl),
-  }));
+    .select([
+      'page.id',
+      'songId',
+      'listedAt',
+      'title',
+      'bpm',
+      'thumbnail',
+      'ownerId',
+      'displayName',
+    ])
+    .select([mayOpen.as('mayOpen'), RENDER.as('render')])
+    .orderBy('listedAt', 'desc')
+    .orderBy('page.id', 'desc')
+    .$narrowType<{ thumbnail: Thumbnail }>()
+    .execute();
 }
 
-function toRender(
-  { id, durationMs, sizeBytes }: Pick<Render, 'id' | 'durationMs' | 'sizeBytes'>,
-  serverUrl: string,
-): Render {
-  const urls = { publicUrl: listeningUrl(serverUrl, id), audioUrl: publicAudioUrl(serverUrl, id) };
-  return { id, ...urls, durationMs, sizeBytes };
+function toEntry(listing: Listing, serverUrl: string): CommunityEntry {
+  const entry = {
+    id: listing.id,
+    title: listing.title,
+    creator: { id: listing.ownerId, displayName: listing.displayName },
+    listedAt: listing.listedAt.toISOString(),
+  };
+  const song = { id: listing.songId, bpm: listing.bpm, thumbnail: listing.thumbnail };
+  const render = listing.render && toRender(listing.render, serverUrl);
+
+  return render?.id === listing.id
+    ? { ...entry, kind: 'render', song: listing.mayOpen ? song : null, render }
+    : { ...entry, kind: 'song', song, render };
+}
+
+function toRender(render: StoredRender, serverUrl: string): Render {
+  return {
+    ...render,
+    publicUrl: listeningUrl(serverUrl, render.id),
+    audioUrl: publicAudioUrl(serverUrl, render.id),
+  };
 }

@@ -43,3 +43,15 @@ test('every table open to the restricted role has row-level security, bar displa
 
   expect(rows).toEqual([{ relname: 'users' }]);
 });
+
+test('every foreign key has an index, so that no delete scans a table', async () => {
+  const { rows } = await sql`
+    select conname from pg_constraint
+    where connamespace = 'public'::regnamespace and contype = 'f' and not exists (
+      select from pg_index
+      where indrelid = conrelid and (indkey::smallint[])[0:cardinality(conkey) - 1] @> conkey
+    )
+  `.execute(db.database.asOwner);
+
+  expect(rows).toEqual([]);
+});

@@ -38,6 +38,8 @@ export function createDatabase(url: string, poolSize: number, logger: Logger): D
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // The policies make short queries look costly, and compiling one takes longer than running it.
+    options: '-c jit=off',
   });
 
   // An unheard error event would end the process. The pool replaces the connection by itself,

@@ -25,7 +25,7 @@ export async function sweepMedia(db: Kysely<DB>): Promise<void> {
     .deleteFrom('exports')
     .where('status', '<>', 'done')
     .where('createdAt', '<', expiry)
-    .where('storagePath', 'not in', db.selectFrom('uploads').select('storagePath'))
+    .where(sql<boolean>`not exists (select from uploads where storage_path = exports.storage_path)`)
     .execute();
 
   const deletedSongs = db.selectFrom('songs').select('id').where('deletedAt', 'is not', null);

@@ -12,7 +12,7 @@ beforeAll(async () => {
   browser = await server.signUp('browser');
   const uploader = await server.signUp('uploader');
 
-  for (const name of ['Caffè Tin', 'L’estate', '100% Wood', 'big_rim', 'ТАРЕЛКА']) {
+  for (const name of ['Caffè Tin', 'L’estate', '100% Wood', 'big_rim', 'ТАРЕЛКА', 'I ❤ 808']) {
     await uploadSample(uploader, { name, shared: true });
   }
   await uploadSample(uploader, { name: 'Tin Kick', category: 'kicks', shared: true });
@@ -50,6 +50,12 @@ describe("the community's samples", () => {
     { search: 'тарелка', name: 'ТАРЕЛКА' },
     { search: '%', name: '100% Wood' },
     { search: '_', name: 'big_rim' },
+    { search: '100%', name: '100% Wood' },
+    { search: 'w', name: '100% Wood' },
+    { search: 'ff', name: 'Caffè Tin' },
+    { search: 'g_r', name: 'big_rim' },
+    { search: '❤', name: 'I ❤ 808' },
+    { search: '❤\uFE0F', name: 'I ❤ 808' },
   ])('give only $name for the search $search', async ({ search, name }) => {
     expect(await namesFound({ search })).toEqual([name]);
   });
