@@ -7,12 +7,21 @@ import {
 import { toUser } from '../auth/toUser.ts';
 import { callerOf, unauthenticated } from '../http/authentication.ts';
 import type { App } from '../http/createHttpApp.ts';
+import type { RateLimits } from '../http/rateLimits.ts';
 import { deleteAccount, type DeletionDependencies } from './deleteAccount.ts';
 import { setPassword } from './setPassword.ts';
 
+/** Each costs the server a slow hash. */
+const PASSWORD_CHANGES = { name: 'password-changes', points: 10, perSeconds: 15 * 60 };
+
+interface AccountDependencies extends DeletionDependencies {
+  rateLimits: RateLimits;
+}
+
 /** These act as the owner, because the restricted role cannot read any address or password. */
-export function registerAccountRoutes(app: App, dependencies: DeletionDependencies): void {
-  const { database, accessChanges } = dependencies;
+export function registerAccountRoutes(app: App, dependencies: AccountDependencies): void {
+  const { database, accessChanges, rateLimits } = dependencies;
+  const passwordLimit = rateLimits.shared(PASSWORD_CHANGES);
 
   app.get(
     '/me',
@@ -24,8 +33,6 @@ export function registerAccountRoutes(app: App, dependencies: DeletionDependenci
         .where('id', '=', callerOf(request).userId)
         .executeTakeFirstOrThrow(() => unauthenticated());
 
-      // Open sockets show the name in their song's presence.
-      await accessChanges.announce({ userId: user.id });
       return toUser(user);
     },
   );
@@ -57,7 +64,9 @@ export function registerAccountRoutes(app: App, dependencies: DeletionDependenci
     '/me/password',
     { schema: { summary: 'Set my password', body: setPasswordRequestSchema } },
     async (request, reply) => {
-      await setPassword(database, callerOf(request), request.body.password);
+      const caller = callerOf(request);
+      await passwordLimit.consume(caller.userId);
+      await setPassword(database, caller, request.body.password);
       return reply.status(204).send();
     },
   );

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { codeIn, waitForMail } from '../../test/readMail.ts';
-import { uniqueEmail } from '../../test/testClient.ts';
+import { TEST_PASSWORD, uniqueEmail } from '../../test/testClient.ts';
 import { useTestServer, type TestServer } from '../../test/testServer.ts';
 
 const PROXY = '192.0.2.1';
@@ -79,4 +79,12 @@ test('a forwarding header counts only when it comes from the proxy', async () =>
   const statuses = await repeat(101, (index) => guessLink('198.51.100.3', `203.0.113.${index}`));
 
   expect(statuses.indexOf(429)).toBe(100);
+});
+
+test('the eleventh change of a password in a quarter of an hour is refused', async () => {
+  const creator = await server.signUp('creator');
+
+  const statuses = await repeat(11, () => creator.put('/me/password', { password: TEST_PASSWORD }));
+
+  expect(statuses.slice(-2)).toEqual([204, 429]);
 });

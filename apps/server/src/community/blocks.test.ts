@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { MAX_BLOCKS_PER_USER } from '@stepjam/core/api/community';
 import { CLOSE_CODES } from '@stepjam/core/api/socket';
 import { updateSong } from '@stepjam/core/song';
+import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 
 import { publishExport, uploadSample } from '../../test/media.ts';
@@ -98,4 +100,18 @@ it('refuses to block someone who does not exist', async () => {
   const blocker = await server.signUp('blocker');
 
   expect((await blocker.put(`/blocks/${randomUUID()}`)).statusCode).toBe(404);
+});
+
+it('is refused past the limit', async () => {
+  const [blocker, stranger] = [await server.signUp('blocker'), await server.signUp('stranger')];
+  await sql`
+    with crowd as (
+      insert into users (email)
+      select number || '@example.com' from generate_series(1, ${MAX_BLOCKS_PER_USER}) as number
+      returning id
+    )
+    insert into blocks (blocker_id, blocked_id) select ${blocker.id}, id from crowd
+  `.execute(server.database.asOwner);
+
+  expect((await blocker.put(`/blocks/${stranger.id}`)).json().code).toBe('block_limit');
 });
