@@ -110,6 +110,19 @@ test('two strangers who changed the same value can be reverted in turn', async (
   expect((await getSong(song)).bpm).toBe(120);
 });
 
+test("a removed accomplice's edits do not keep a stranger's damage in place", async () => {
+  const { song, creator, stranger } = await jam();
+  const accomplice = await server.signUp('stranger');
+  await sendEdit(creator, song, createNote(kickAt(0)));
+  await sendEdit(stranger, song, deleteNote(kickAt(0)));
+  await sendEdits(accomplice, song, [createNote(kickAt(0)), deleteNote(kickAt(0))]);
+  await creator.delete(`${song.path}/participants/${accomplice.id}`);
+
+  await revert(song, { userId: stranger.id });
+
+  expect(await getSteps(song)).toEqual([0]);
+});
+
 test('a track with no room to come back does not keep the others from returning', async () => {
   const { song, creator, stranger } = await jam();
   await sendEdit(creator, song, [createNote(kickAt(0)), createNote(bassAt(4, 40))]);

@@ -21,12 +21,14 @@ export async function changesToRevert(
   target: RevertRequest,
 ): Promise<Change[]> {
   const laterWork = createLaterWork();
+  // Someone who was removed has no say, or one vandal could keep another's damage in place.
+  const participantIds = await readParticipantIds(tx, state.song.id);
   let reverted = state.song;
 
   for await (const edit of editsBackTo(tx, state, await firstVersionOf(tx, state, target))) {
     if (isTarget(edit, target)) {
       reverted = applyWhatFits(reverted, laterWork.spare(invert(edit.changes)));
-    } else {
+    } else if (participantIds.has(edit.userId)) {
       laterWork.add(edit);
     }
   }
@@ -36,6 +38,15 @@ export async function changesToRevert(
 
 function isTarget(edit: LoggedEdit, target: RevertRequest): boolean {
   return 'userId' in target ? edit.userId === target.userId : edit.version === target.version;
+}
+
+async function readParticipantIds(tx: Tx, songId: string): Promise<Set<string>> {
+  const rows = await tx
+    .selectFrom('participants')
+    .select('userId')
+    .where('songId', '=', songId)
+    .execute();
+  return new Set(rows.map(({ userId }) => userId));
 }
 
 /** For a person with no kept edits, it is a version that has not happened yet. */

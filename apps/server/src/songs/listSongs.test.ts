@@ -1,5 +1,5 @@
 import { songListReplySchema } from '@stepjam/core/api/songs';
-import { createNote } from '@stepjam/core/song';
+import { createNote, deleteNote } from '@stepjam/core/song';
 import { bassAt, kickAt } from '@stepjam/core/test/songs';
 import { expect, test } from 'vitest';
 
@@ -59,6 +59,15 @@ test('the thumbnail shows the opening measure of the first pattern with notes', 
     { kind: 'drum', slot: 1, steps: 0b10001 },
     { kind: 'instrument', slot: 1, steps: 0b10 },
   ]);
+});
+
+test('the thumbnail moves on to the next pattern when its own is emptied', async () => {
+  const song = await startSong(server);
+  await sendEdit(song.creator, song, [createNote(kickAt(0)), createNote(kickAt(2, 5))]);
+
+  await sendEdit(song.creator, song, deleteNote(kickAt(0)));
+
+  expect((await songsOf(song.creator))[0]?.thumbnail).toMatchObject([{ steps: 0b100 }]);
 });
 
 test('my own edits are never unseen', async () => {

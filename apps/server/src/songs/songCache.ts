@@ -25,6 +25,7 @@ export interface SongCache {
   /** The last state seen here. Another process may have moved on from it. */
   peek(songId: string): SongState | undefined;
   remember(state: SongState): void;
+  clear(): void;
 }
 
 export function createSongCache(): SongCache {
@@ -55,6 +56,8 @@ export function createSongCache(): SongCache {
     remember(state) {
       states.set(state.song.id, state);
     },
+
+    clear: () => states.clear(),
   };
 }
 

@@ -23,6 +23,8 @@ import type { Live } from './createLive.ts';
 import type { Member } from './rooms.ts';
 
 const MAX_MESSAGE_BYTES = 1024;
+/** A phone that never acknowledges a close would hold up a shutdown for 30 s. */
+const CLOSE_TIMEOUT_MS = 2000;
 /** On one server process. A phone holds one for each song that it has open. */
 const MAX_SOCKETS_PER_USER = 50;
 const MESSAGE_RATE = { points: 200, perSeconds: 10 };
@@ -81,8 +83,9 @@ export async function registerSocketRoute(
     presence.update(member);
   }
 
+  const options = { maxPayload: MAX_MESSAGE_BYTES, closeTimeout: CLOSE_TIMEOUT_MS };
   await app.register(fastifyWebsocket, {
-    options: { maxPayload: MAX_MESSAGE_BYTES },
+    options,
     // These are faults of a phone or its link, and the socket is closing by itself.
     errorHandler: (error, _socket, request) => request.log.info({ err: error }, 'A socket failed'),
   });

@@ -6,7 +6,8 @@ import { sampleNamedBy } from './namedSamples.ts';
 import { planWrite, type Plan, type Sender } from './planWrite.ts';
 import type { ClientRequest, WriteRequest } from './writeUnderLock.ts';
 
-const MAX_KNOWN_SENDERS = 20_000;
+/** Each of a sender's stored refusals counts as one more. */
+const MAX_KNOWN_SENDERS = 50_000;
 /** Songs share a commit, so one song's part in it must not keep the others waiting. */
 const MAX_QUICK_CHANGES = 256;
 
@@ -24,7 +25,10 @@ export interface QuickWrites {
 }
 
 export function createQuickWrites(): QuickWrites {
-  const known = new LRUCache<string, KnownSender>({ max: MAX_KNOWN_SENDERS });
+  const known = new LRUCache<string, KnownSender>({
+    maxSize: MAX_KNOWN_SENDERS,
+    sizeCalculation: ({ sender }) => 1 + sender.refused.length,
+  });
 
   return {
     plan(state, requests) {

@@ -2,6 +2,7 @@ import type { EditsReply, WriteReply } from '@stepjam/core/api/sync';
 import { REFUSAL_CODES, SKIP_CODES } from '@stepjam/core/song';
 import { Counter, type Registry } from 'prom-client';
 
+import type { Bus } from '../../db/bus.ts';
 import type { Database } from '../../db/database.ts';
 import { ApiError } from '../../http/ApiError.ts';
 import type { RateLimits } from '../../http/rateLimits.ts';
@@ -27,6 +28,7 @@ export interface SongWriter {
 
 interface WriterDependencies {
   database: Database;
+  bus: Bus;
   logger: Logger;
   metrics: Registry;
   rateLimits: RateLimits;
@@ -41,7 +43,7 @@ interface Waiting {
 }
 
 export function createSongWriter(dependencies: WriterDependencies): SongWriter {
-  const { database, logger, metrics, rateLimits, songCache, broadcaster } = dependencies;
+  const { database, bus, logger, metrics, rateLimits, songCache, broadcaster } = dependencies;
   const write = withWriteLimits(rateLimits, enqueue);
   const groupCommit = createGroupCommit(database.pool, logger);
   const quickWrites = createQuickWrites();
@@ -53,6 +55,9 @@ export function createSongWriter(dependencies: WriterDependencies): SongWriter {
     help: 'Edits committed by this process',
     registers: [metrics],
   });
+
+  // The database may have been restored meanwhile, and have other edits under the same versions.
+  bus.onReconnect(songCache.clear);
 
   function enqueue(request: WriteRequest): Promise<Plan> {
     return new Promise((resolve, reject) => {

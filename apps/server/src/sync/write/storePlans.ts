@@ -1,17 +1,12 @@
 import { MAX_CHANGES_IN_ACTIVITY } from '@stepjam/core/api/history';
 import type { LoggedEdit } from '@stepjam/core/api/sync';
-import {
-  STEPS_PER_MEASURE,
-  parseNoteKey,
-  type AppliedChange,
-  type NotePlace,
-} from '@stepjam/core/song';
+import { parseNoteKey, type AppliedChange, type NotePlace } from '@stepjam/core/song';
 import { sql } from 'kysely';
 import type { Pool } from 'pg';
 
 import type { Tx } from '../../db/database.ts';
 import { changedRows } from '../../songs/changedRows.ts';
-import { thumbnailOf } from '../../songs/thumbnail.ts';
+import { mayChangeThumbnail, thumbnailOf } from '../../songs/thumbnail.ts';
 import type { Plan } from './planWrite.ts';
 
 interface Outcome {
@@ -38,8 +33,7 @@ export async function storePlans(pool: Pool, plans: Plan[]): Promise<boolean[]> 
 function toArgument({ before, after, senderBefore, senderAfter, ts, logged }: Plan): object {
   const changedNotes = notesChangedBy(logged);
   const mayLookDifferent =
-    before.song.samplers !== after.song.samplers ||
-    changedNotes.some(({ step }) => step < STEPS_PER_MEASURE);
+    before.song.samplers !== after.song.samplers || mayChangeThumbnail(after.song, changedNotes);
 
   return {
     songId: after.song.id,
