@@ -9,8 +9,10 @@ import { createEmitter } from '../src/sync/emitter.ts';
 import { createAudioEngine } from './audioEngine.ts';
 import { createAudioFiles } from './audioFiles.ts';
 import { createAudioFocus } from './audioFocus.ts';
+import { createExportFiles } from './exportFiles.ts';
 import { createKeyValueStore } from './keyValueStore.ts';
 import { createNetwork } from './network.ts';
+import { openPage } from './openPage.ts';
 import { createSecureStore } from './secureStore.ts';
 import { serverUrl } from './server.ts';
 
@@ -42,9 +44,12 @@ export function launchApp({ signedInAs, link, services: overrides }: Launch = {}
     haptics: { light: jest.fn(), firm: jest.fn() },
     sharing: {
       shareLink: jest.fn().mockResolvedValue(undefined),
+      shareFile: jest.fn().mockResolvedValue(undefined),
       copyText: jest.fn().mockResolvedValue(undefined),
     },
     pickFile: () => Promise.resolve(null),
+    exportFiles: createExportFiles(),
+    openPage: jest.fn(openPage),
     keepAwake: jest.fn(() => () => {}),
     reportError: jest.fn(),
     audioEngine: createAudioEngine(node.webAudio),

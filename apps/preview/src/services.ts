@@ -4,10 +4,13 @@ import { appSignals } from './appSignals.ts';
 import { audioEngine } from './audioEngine.ts';
 import { audioFiles } from './audioFiles.ts';
 import { audioFocus } from './audioFocus.ts';
+import { createExportFiles } from './exportFiles.ts';
 import { keyValueStore } from './keyValueStore.ts';
 import { links } from './links.ts';
+import { openPage } from './openPage.ts';
 import { openSocket } from './openSocket.ts';
 import { pickFile } from './pickFile.ts';
+import { shareFile } from './shareFile.ts';
 
 /** `?server=` points the preview at another server than the one that it was built for. */
 const serverUrl =
@@ -30,9 +33,12 @@ export const services: Services = {
   haptics: { light: () => {}, firm: () => {} },
   sharing: {
     shareLink: ({ url, title }) => Promise.resolve(void prompt(title, url)),
+    shareFile,
     copyText: (text) => navigator.clipboard.writeText(text),
   },
   pickFile,
+  exportFiles: createExportFiles(),
+  openPage,
   keepAwake: () => () => {},
   reportError: console.error,
   audioEngine,

@@ -6,6 +6,7 @@ import { type AccountAudio, createAccountAudio } from '../studio/accountAudio.ts
 import { createSync } from '../sync/createSync.ts';
 import { createFolder } from '../sync/folder.ts';
 import type { Sync } from '../sync/types.ts';
+import { createLocalExports, type LocalExports } from './localExports.ts';
 import type { Session, SignIn } from './session.ts';
 import { createStoredQueries } from './storedQueries.ts';
 
@@ -15,9 +16,10 @@ export interface Account extends AccountAudio {
   http: Http;
   sync: Sync;
   queryClient: QueryClient;
+  localExports: LocalExports;
   /** Runs until the returned function is called. */
   start(): () => void;
-  /** Removes the account's lists, songs and unsent edits from this phone. */
+  /** Removes the account's lists, songs, exports and unsent edits from this phone. */
   erase(): void;
 }
 
@@ -43,6 +45,10 @@ export function createAccount(
     queryClient,
     reportError,
   });
+  const localExports = createLocalExports(
+    createFolder(keyValueStore, `exports.v1/${user.id}`),
+    services.exportFiles,
+  );
 
   return {
     ...audio,
@@ -50,6 +56,7 @@ export function createAccount(
     http,
     sync,
     queryClient,
+    localExports,
 
     start() {
       const stops = [sync.start(), queries.start()];
@@ -59,6 +66,7 @@ export function createAccount(
     erase() {
       sync.erase();
       queries.erase();
+      localExports.erase();
     },
   };
 }

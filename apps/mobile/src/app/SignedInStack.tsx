@@ -9,6 +9,7 @@ import { ReportScreen } from '../features/community/ReportScreen.tsx';
 import { SongEditorScreen } from '../features/editor/SongEditorScreen.tsx';
 import { NoteDetailScreen } from '../features/editor/sound/NoteDetailScreen.tsx';
 import { SamplerDetailScreen } from '../features/editor/sound/SamplerDetailScreen.tsx';
+import { ExportScreen } from '../features/export/ExportScreen.tsx';
 import { AcceptInvitationScreen } from '../features/invite/AcceptInvitationScreen.tsx';
 import { InviteScreen } from '../features/invite/InviteScreen.tsx';
 import { JoinWithCodeScreen } from '../features/invite/JoinWithCodeScreen.tsx';
@@ -59,6 +60,7 @@ export function SignedInStack(): ReactNode {
       <Stack.Screen name="SongSettings" component={SongSettingsScreen} />
       <Stack.Screen name="Activity" component={ActivityScreen} />
       <Stack.Screen name="Version" component={VersionScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="Invite" component={InviteScreen} />
       <Stack.Screen name="AcceptInvitation" component={AcceptInvitationScreen} />
       <Stack.Screen name="JoinWithCode" component={JoinWithCodeScreen} />

@@ -4,11 +4,13 @@ import * as SecureStore from 'expo-secure-store';
 import { Storage } from 'expo-sqlite/kv-store';
 import { fetch } from 'expo/fetch';
 
+import type { OpenPage } from '../services/openPage.ts';
 import type { Services } from '../services/services.ts';
 import { appSignals } from './appSignals.ts';
 import { createAudioEngine } from './audioEngine.ts';
 import { audioFiles } from './audioFiles.ts';
 import { audioFocus } from './audioFocus.ts';
+import { exportFiles } from './exportFiles.ts';
 import { haptics } from './haptics.ts';
 import { keepAwake } from './keepAwake.ts';
 import { links } from './links.ts';
@@ -17,7 +19,7 @@ import { openSocket } from './openSocket.ts';
 import { pickFile } from './pickFile.ts';
 import { sharing } from './sharing.ts';
 
-export function createServices(serverUrl: string): Services {
+export function createServices(serverUrl: string, openPage: OpenPage): Services {
   return {
     serverUrl,
     fetch,
@@ -31,6 +33,8 @@ export function createServices(serverUrl: string): Services {
     haptics,
     sharing,
     pickFile,
+    exportFiles,
+    openPage,
     keepAwake,
     reportError,
     audioEngine: createAudioEngine(),

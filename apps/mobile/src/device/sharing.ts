@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { Platform, Share } from 'react-native';
 
 import type { Sharing } from '../services/services.ts';
+import { shareFile } from './shareFile.ts';
 
 export const sharing: Sharing = {
   async shareLink({ url, title }) {
@@ -10,6 +11,8 @@ export const sharing: Sharing = {
       subject: title,
     });
   },
+
+  shareFile,
 
   async copyText(text) {
     await setStringAsync(text);

@@ -1,7 +1,10 @@
 import type { Fetch } from '../api/http.ts';
 import type { AudioPorts } from '../audio/ports.ts';
 import type { SyncPorts } from '../sync/ports.ts';
+import type { ExportFiles } from './exportFiles.ts';
+import type { OpenPage } from './openPage.ts';
 import type { PickFile } from './pickFile.ts';
+import type { ShareFile } from './shareFile.ts';
 
 export interface SecureStore {
   getItem(key: string): string | null;
@@ -25,6 +28,7 @@ export interface Haptics {
 export interface Sharing {
   /** Opens the system's share sheet. */
   shareLink(link: { url: string; title: string }): Promise<void>;
+  shareFile: ShareFile;
   copyText(text: string): Promise<void>;
 }
 
@@ -40,6 +44,8 @@ export interface Services extends SyncPorts, AudioPorts {
   haptics: Haptics;
   sharing: Sharing;
   pickFile: PickFile;
+  exportFiles: ExportFiles;
+  openPage: OpenPage;
   /** Keeps the screen on until the returned function is called. */
   keepAwake: () => () => void;
   reportError: (error: unknown) => void;

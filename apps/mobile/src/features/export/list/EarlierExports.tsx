@@ -1,0 +1,40 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { ErrorBanner } from '../../../ui/ErrorBanner.tsx';
+import { ListRow } from '../../../ui/ListRow.tsx';
+import { LoadingState } from '../../../ui/LoadingState.tsx';
+import { SectionTitle } from '../../../ui/SectionTitle.tsx';
+import type { Entry } from './entries.ts';
+import type { EntryProps } from './EntryMenuButton.tsx';
+import { EntryRow } from './EntryRow.tsx';
+
+interface Props extends Pick<EntryProps, 'openSong' | 'onUpload'> {
+  entries: readonly Entry[];
+  query: UseQueryResult;
+  /** What scrolls above the list. */
+  children: ReactNode;
+}
+
+export function EarlierExports({ entries, query, children, ...row }: Props): ReactNode {
+  const { t } = useTranslation('export');
+  const { error, isPending, isSuccess, refetch } = query;
+
+  return (
+    <FlatList
+      data={entries}
+      renderItem={({ item }) => <EntryRow entry={item} {...row} />}
+      ListHeaderComponent={
+        <>
+          {children}
+          <SectionTitle>{t('earlier')}</SectionTitle>
+          {isPending && <LoadingState />}
+          {error && <ErrorBanner error={error} onRetry={() => void refetch()} />}
+        </>
+      }
+      ListEmptyComponent={isSuccess ? <ListRow color="quiet" title={t('noEarlier')} /> : null}
+    />
+  );
+}
