@@ -5,6 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 
 import { block } from '../api/community.ts';
+import { usePersonName } from '../i18n/usePersonName.ts';
 import type { Routes } from '../navigation/routes.ts';
 import type { MenuItem } from '../ui/prompts/MenuSheet.tsx';
 import { usePrompts } from '../ui/prompts/PromptHost.tsx';
@@ -20,7 +21,8 @@ interface ReportAndBlock {
 
 /** Items for any menu that is about another person, or something that they made. */
 export function useReportAndBlock(): ReportAndBlock {
-  const { t } = useTranslation(['community', 'common']);
+  const { t } = useTranslation('community');
+  const nameOf = usePersonName();
   const navigation = useNavigation();
   const { confirm } = usePrompts();
   const { http, queryClient } = useAccount();
@@ -50,8 +52,9 @@ export function useReportAndBlock(): ReportAndBlock {
     });
   }
 
-  function personItems({ id, displayName }: Person): MenuItem[] {
-    const name = displayName || t('common:unnamedUser');
+  function personItems(person: Person): MenuItem[] {
+    const { id } = person;
+    const name = nameOf(person);
 
     return [
       reportItem({ kind: 'person', id, name }),

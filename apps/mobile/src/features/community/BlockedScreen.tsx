@@ -8,6 +8,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useAccount } from '../../account/useAccount.ts';
 import { listBlocked, unblock } from '../../api/community.ts';
 import { orThrow } from '../../api/orThrow.ts';
+import { usePersonName } from '../../i18n/usePersonName.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { EmptyState } from '../../ui/EmptyState.tsx';
@@ -51,10 +52,10 @@ export function BlockedScreen(): ReactNode {
 }
 
 function BlockedRow({ person }: { person: Person }): ReactNode {
-  const { t } = useTranslation(['community', 'common']);
+  const { t } = useTranslation('community');
   const { http, queryClient } = useAccount();
   const showFailure = useFailureToast();
-  const name = person.displayName || t('common:unnamedUser');
+  const name = usePersonName()(person);
 
   const { mutate, isPending } = useMutation({
     mutationFn: () => orThrow(unblock(http, person.id)),

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { clockTime } from '../../i18n/clockTime.ts';
 import { useFormatField } from '../../i18n/useFormatField.ts';
+import { usePersonName } from '../../i18n/usePersonName.ts';
 import { BeatTile } from '../../ui/BeatTile.tsx';
 import { Button } from '../../ui/Button.tsx';
 import { Card } from '../../ui/Card.tsx';
@@ -26,7 +27,8 @@ interface Props {
 }
 
 export function EntryCard({ entry, listedAgo, listening, onOpenMenu }: Props): ReactNode {
-  const { t } = useTranslation(['community', 'common']);
+  const { t } = useTranslation('community');
+  const nameOf = usePersonName();
   const navigation = useNavigation();
   const formatField = useFormatField();
   const { kind, title, creator, song, render } = entry;
@@ -51,7 +53,7 @@ export function EntryCard({ entry, listedAgo, listening, onOpenMenu }: Props): R
             {title}
           </Text>
           <Text variant="detail" numberOfLines={1}>
-            {creator.displayName || t('common:unnamedUser')}
+            {nameOf(creator)}
           </Text>
           <Text variant="caption" color="quiet">
             {[t(`kinds.${kind}`), measure, listedAgo].join(' · ')}
