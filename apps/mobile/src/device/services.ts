@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import * as SecureStore from 'expo-secure-store';
 import { Storage } from 'expo-sqlite/kv-store';
 import { fetch } from 'expo/fetch';
 
@@ -17,6 +16,7 @@ import { links } from './links.ts';
 import { reportError } from './monitoring.ts';
 import { openSocket } from './openSocket.ts';
 import { pickFile } from './pickFile.ts';
+import { secureStore } from './secureStore.ts';
 import { sharing } from './sharing.ts';
 
 export function createServices(serverUrl: string, openPage: OpenPage): Services {
@@ -26,7 +26,7 @@ export function createServices(serverUrl: string, openPage: OpenPage): Services 
     openSocket,
     appSignals,
     keyValueStore: Storage,
-    secureStore: SecureStore,
+    secureStore,
     createId: randomUUID,
     languageTags: getLocales().map(({ languageTag }) => languageTag),
     links,
