@@ -10,7 +10,9 @@ create table listings (
 
   owner_id uuid,
   search_title text,
-  is_shown boolean not null default false
+  is_shown boolean not null default false,
+  -- Of its song's rows that are shown.
+  is_newest boolean not null default false
 );
 
 create index on listings (song_id);
@@ -30,6 +32,13 @@ begin atomic
     search_title = search_form((song).title),
     is_shown = (song).deleted_at is null
       and ((song).visibility = 'public' or publication_id is not null)
+  where song_id = (song).id;
+
+  update listings
+  set is_newest = id in (
+    select id from listings where song_id = (song).id and is_shown
+    order by listed_at desc, id desc limit 1
+  )
   where song_id = (song).id;
 end;
 
@@ -56,17 +65,28 @@ execute function list_song();
 
 create function list_render() returns trigger
 language plpgsql security definer set search_path = public, pg_temp as $$
-declare
-  song songs;
 begin
-  -- Without the lock, a change to the song that is under way would miss the new row.
-  select * into song from songs
-  where id = (select song_id from exports where id = new.export_id)
-  for share;
-
-  insert into listings (song_id, publication_id, listed_at) values (song.id, new.id, new.published_at);
-  perform refresh_listings(song);
+  insert into listings (song_id, publication_id, listed_at)
+  select song_id, new.id, new.published_at from exports where id = new.export_id;
   return null;
 end $$;
 
 create trigger list_render after insert on publications for each row execute function list_render();
+
+create function relist_song() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+declare
+  song songs;
+begin
+  -- Without the lock, this and a change to the song that is under way could miss each other.
+  select * into song from songs where id = coalesce(new.song_id, old.song_id) for no key update;
+
+  perform refresh_listings(song);
+  return null;
+end $$;
+
+create trigger relist_for_new_render after insert on listings
+for each row when (new.publication_id is not null) execute function relist_song();
+
+create trigger relist_for_gone_render after delete on listings
+for each row when (old.publication_id is not null) execute function relist_song();

@@ -31,6 +31,7 @@ async function canEdit(person, song) {
 it("hides a person's songs, renders and samples from the blocker alone", async () => {
   const { creator, id } = await startSong(server, 'public');
   await publishExport(creator, id);
+  await creator.post('/songs', { title: 'No render', visibility: 'public' });
   await uploadSample(creator, { shared: true });
   const blocker = await server.signUp('blocker');
 

@@ -45,6 +45,22 @@ it.each(['song', 'render'])('can list the kind "%s" alone', async (kind) => {
   expect(await listed({ kind })).toEqual([`${kind}: Both`]);
 });
 
+it('lists a public song with renders once, as its latest render', async () => {
+  const songId = await createSong('Takes');
+  await publishExport(creator, songId);
+  const { publicUrl } = await publishExport(creator, songId);
+
+  expect((await page()).entries).toMatchObject([{ kind: 'render', render: { publicUrl } }]);
+});
+
+it('lists a public song as itself again once its render is deleted', async () => {
+  const { id } = await publishExport(creator, await createSong('Takes'));
+
+  await creator.delete(`/exports/${id}`);
+
+  expect(await listed()).toEqual(['song: Takes']);
+});
+
 it('leaves out a private song and its unpublished export', async () => {
   await uploadExport(creator, await createSong('Secret', 'private'));
 
@@ -122,13 +138,14 @@ it('searches the current titles, ignoring case and accents', async () => {
   await publishExport(creator, songId);
   await creator.put(`/songs/${songId}/fields`, { title: 'Città vuota' });
 
-  expect(await listed({ search: 'CITTA' })).toEqual(['render: Città vuota', 'song: Città vuota']);
+  expect(await listed({ search: 'CITTA' })).toEqual(['render: Città vuota']);
 });
 
 it('pages through both kinds without a gap or a repeat, while new songs arrive', async () => {
   const expected = [];
   for (let take = 0; take <= PAGE_SIZE / 2; take++) {
-    await publishExport(creator, await createSong(`Take ${take}`));
+    await createSong(`Take ${take}`);
+    await publishExport(creator, await createSong(`Take ${take}`, 'private'));
     expected.unshift(`render: Take ${take}`, `song: Take ${take}`);
   }
 

@@ -67,6 +67,7 @@ function readListings(
     .where('isShown', '=', true)
     .where(matchesSearch('searchTitle', search))
     .where(({ not }) => not(isBlockedBy(viewerId, 'ownerId')))
+    .$if(kind === undefined, (query) => query.where('isNewest', '=', true))
     .$if(kind === 'song', (query) => query.where('publicationId', 'is', null))
     .$if(kind === 'render', (query) => query.where('publicationId', 'is not', null));
 
