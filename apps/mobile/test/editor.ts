@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createSampler, DRUM_PITCH, type Change } from '@stepjam/core/song';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -49,6 +49,8 @@ export async function openBeat(prepare: (kit: Kit) => Change[] = () => []) {
 
   const phone = launchApp({ signedInAs: creator, link: songLink(songId) });
   await screen.findByRole('button', { name: 'Dusty Kick' });
+  // Each track goes by its kind until the name of its sound arrives.
+  await waitFor(() => expect(screen.queryAllByText(/^(Drum|Instrument)$/)).toHaveLength(0));
 
   const savedSong = () => creator.readSong(songId);
   const savedNotes = async () => (await savedSong()).notes;

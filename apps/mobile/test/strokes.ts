@@ -3,7 +3,7 @@ import { orderedNotes, trackOf, type Song } from '@stepjam/core/song';
 import { patternTrack } from '../src/features/editor/patterns/patternTrack.ts';
 
 /** The side of a cell in the tests of tools. */
-export const CELL = 50;
+export const CELL = 44;
 
 /** The middle of a cell, counted from the top left. */
 export function at(column: number, row: number) {

@@ -1,3 +1,4 @@
+import { hasNotes } from '@stepjam/core/song';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,6 @@ import { Text } from '../../ui/Text.tsx';
 import { colors, COMPACT_FONT_SCALE, radius, size, space } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';
 import { ChangedMark } from './ChangedMark.tsx';
-import { hasNotes } from './hasNotes.ts';
 import { PlayingMark } from './PlayingMark.tsx';
 import { useEditor } from './useEditor.ts';
 import { useNamesAt } from './useNamesAt.ts';
@@ -18,7 +18,6 @@ export interface PatternTileActions {
   /** Tells a screen reader what a press does, where it does more than open the pattern. */
   hint?: string;
   onPress: (pattern: number) => void;
-  onLongPress?: (pattern: number) => void;
 }
 
 interface Props extends PatternTileActions {
@@ -26,7 +25,7 @@ interface Props extends PatternTileActions {
   isSelected: boolean;
 }
 
-export function PatternTile({ pattern, isSelected, hint, onPress, onLongPress }: Props): ReactNode {
+export function PatternTile({ pattern, isSelected, hint, onPress }: Props): ReactNode {
   const { t } = useTranslation(['editor', 'music']);
   const { openSong } = useEditor();
   const isEmpty = useSong(openSong, (song) => !hasNotes(song, pattern));
@@ -49,7 +48,6 @@ export function PatternTile({ pattern, isSelected, hint, onPress, onLongPress }:
       hitSlop={space.xs / 2}
       testID={`pattern-${pattern}`}
       onPress={() => onPress(pattern)}
-      onLongPress={onLongPress && (() => onLongPress(pattern))}
       style={[styles.tile, isSelected ? styles.selected : isEmpty && styles.empty]}
     >
       <Text

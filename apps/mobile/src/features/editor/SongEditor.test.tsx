@@ -90,6 +90,19 @@ describe('other people', () => {
     expect(screen.getByRole('button', { name: 'Upright Bass' })).toBeSelected();
   });
 
+  test('what they changed while I was away is marked on its pattern and its track', async () => {
+    const { phone, songId, snareAt } = await openBeat();
+    await tap('Back');
+    await screen.findByRole('button', { name: /^Test, Public/ });
+    await (await createPerson('Friend')).edit(songId, [createNote(snareAt(4))]);
+
+    phone.openLink(songLink(songId));
+
+    const value = { text: 'changed since you left' };
+    const marked = await screen.findAllByRole('button', { value });
+    expect(marked.map(({ props }) => props.testID)).toEqual(['pattern-1', 'track-drum-2']);
+  });
+
   test('their new note flashes with their initial, and gives no haptic', async () => {
     const { friend, kickAt, phone } = await openBeatWithFriend();
 
@@ -119,6 +132,26 @@ describe('the transport', () => {
     await tap('Arranger');
 
     expect(screen.getByRole('button', { name: 'Stop' })).toBeOnTheScreen();
+  });
+
+  test('the loop follows the selected pattern', async () => {
+    await openBeat();
+    await tap('Play');
+    await screen.findByRole('button', { name: 'Stop' });
+
+    await tap('Pattern 2');
+    await tap('Upright Bass');
+
+    const playhead = screen.getByTestId('playhead', DRAWING);
+    await waitFor(() => expect(getAnimatedStyle(playhead).opacity).toBe(1));
+  });
+
+  test('while stopped, opening the arranger readies Play for the song', async () => {
+    await openBeat();
+
+    await tap('Arranger');
+
+    expect(screen.getByLabelText('Play mode')).toHaveAccessibilityValue({ text: 'Song' });
   });
 
   test('playing keeps the screen awake', async () => {

@@ -11,6 +11,7 @@ import { LoadingState } from '../../ui/LoadingState.tsx';
 import { showToast } from '../../ui/toast.tsx';
 
 const BACK_TO_SONGS = StackActions.popTo('Tabs', { screen: 'Songs' });
+const CLOSE_SCREENS_ABOVE = StackActions.popTo('SongEditor', undefined, { merge: true });
 
 interface Props {
   status: Exclude<SongState['status'], 'ready'>;
@@ -22,10 +23,12 @@ export function SongUnavailable({ status, onRetry }: Props): ReactNode {
   const navigation = useNavigation();
 
   useEffect(() => {
-    if (status !== 'deleted') return;
+    if (status === 'denied') navigation.dispatch(CLOSE_SCREENS_ABOVE);
 
-    showToast(t('deleted'));
-    navigation.dispatch(BACK_TO_SONGS);
+    if (status === 'deleted') {
+      showToast(t('deleted'));
+      navigation.dispatch(BACK_TO_SONGS);
+    }
   }, [status, navigation, t]);
 
   return (

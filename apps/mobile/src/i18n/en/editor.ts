@@ -12,7 +12,7 @@ export const editor = {
   },
   offline: 'Offline. Your edits will sync later.',
   readOnly: 'You were removed, so you can only listen.',
-  sinceLeft: { message: 'Changed since you left', review: 'Review' },
+  sinceLeft: { message: 'Changed since you left', review: 'Review', dismiss: 'Mark as seen' },
   sync: { saved: 'Saved', saving: 'Saving…', pending: 'Pending sync · {{count}}' },
   remixed: 'This is your private remix',
   invite: 'Invite',

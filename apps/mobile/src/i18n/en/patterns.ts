@@ -63,7 +63,6 @@ export const patterns = {
     paste: 'Paste over',
     measure: 'Measure {{measure}}',
     track: 'Whole track',
-    copied: 'Copied. Paste it into any track or pattern.',
     up: 'Transpose up',
     down: 'Transpose down',
     scaleStep: 'In scale',
@@ -72,6 +71,11 @@ export const patterns = {
     clear: 'Clear track',
   },
   tools: { draw: 'Draw', velocity: 'Velocity', roll: 'Roll', chord: 'Chord' },
+  toolHints: {
+    tapHeight: 'Higher is louder',
+    tapAgain: 'Tap for 2, 3 or 4 hits',
+    dragNote: 'Drag up or down',
+  },
   chords: {
     title: 'Chord',
     subtitle: 'Tap its lowest note, and the others come from the scale.',

@@ -14,7 +14,7 @@ export const editor: typeof en = {
   },
   offline: 'Sei offline. Sincronizzeremo più tardi.',
   readOnly: 'Non fai più parte del brano: puoi solo ascoltare.',
-  sinceLeft: { message: 'Novità in tua assenza', review: 'Vedi' },
+  sinceLeft: { message: 'Novità in tua assenza', review: 'Vedi', dismiss: 'Segna come viste' },
   sync: { saved: 'Salvato', saving: 'Salvataggio…', pending: 'In attesa · {{count}}' },
   remixed: 'Ecco il tuo remix privato',
   invite: 'Invita',

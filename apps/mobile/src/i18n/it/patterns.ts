@@ -65,7 +65,6 @@ export const patterns: typeof en = {
     paste: 'Incolla su',
     measure: 'Battuta {{measure}}',
     track: 'Traccia intera',
-    copied: 'Copiato. Incolla in qualsiasi traccia o pattern.',
     up: 'Trasponi su',
     down: 'Trasponi giù',
     scaleStep: 'Grado',
@@ -74,6 +73,11 @@ export const patterns: typeof en = {
     clear: 'Svuota la traccia',
   },
   tools: { draw: 'Matita', velocity: 'Velocity', roll: 'Rullata', chord: 'Accordo' },
+  toolHints: {
+    tapHeight: 'Più su, più forte',
+    tapAgain: 'Tocca per 2, 3 o 4 colpi',
+    dragNote: 'Trascina su o giù',
+  },
   chords: {
     title: 'Accordo',
     subtitle: 'Tocca la fondamentale: le altre note vengono dalla scala.',

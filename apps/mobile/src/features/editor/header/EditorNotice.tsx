@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useChangedSinceLeft } from '../../../studio/useChangedSinceLeft.ts';
 import { useSongState } from '../../../studio/useSong.ts';
 import { Banner } from '../../../ui/Banner.tsx';
+import { IconButton } from '../../../ui/IconButton.tsx';
 import { space } from '../../../ui/theme.ts';
 import { useEditor } from '../useEditor.ts';
 
@@ -30,14 +32,24 @@ export function EditorNotice(): ReactNode {
 
   const review = (): void => navigation.navigate('Activity', { songId: openSong.id });
   return (
-    <Banner
-      message={t('sinceLeft.message')}
-      action={{ label: t('sinceLeft.review'), onPress: review, testID: 'since-you-left' }}
-      style={styles.banner}
-    />
+    <View style={[styles.banner, styles.row]}>
+      <Banner
+        message={t('sinceLeft.message')}
+        action={{ label: t('sinceLeft.review'), onPress: review, testID: 'since-you-left' }}
+        style={styles.news}
+      />
+      <IconButton
+        icon={X}
+        color="quiet"
+        label={t('sinceLeft.dismiss')}
+        onPress={openSong.dismissAbsence}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: space.sm, marginBottom: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: space.xs },
+  news: { flex: 1 },
 });

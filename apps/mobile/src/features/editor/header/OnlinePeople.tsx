@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { usePersonName } from '../../../i18n/usePersonName.ts';
 import type { EditorTab } from '../../../navigation/routes.ts';
 import { useSongState } from '../../../studio/useSong.ts';
 import { Avatar } from '../../../ui/Avatar.tsx';
@@ -18,17 +19,14 @@ const RESERVED_WIDTH = 240;
 
 /** Who else has the song open. A tap on a person goes to where they are working. */
 export function OnlinePeople(): ReactNode {
-  const { t } = useTranslation(['editor', 'music', 'common']);
+  const { t } = useTranslation(['editor', 'music']);
+  const nameOf = usePersonName();
   const { openMenu } = usePrompts();
   const { openSong, select } = useEditor();
   const others = useSongState(openSong, (state) => state.others);
 
   const places = Math.floor((useWindowDimensions().width - RESERVED_WIDTH) / PERSON_WIDTH);
   const shown = others.length <= places ? others : others.slice(0, Math.max(places - 1, 0));
-
-  function nameOf({ displayName }: Presence): string {
-    return displayName || t('common:unnamedUser');
-  }
 
   function whereIs(person: Presence): string {
     const { pattern } = person;

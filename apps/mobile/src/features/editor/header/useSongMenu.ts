@@ -8,6 +8,7 @@ import Share from 'lucide-react-native/icons/share';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useTranslation } from 'react-i18next';
 
+import { useReportAndBlock } from '../../../account/useReportAndBlock.ts';
 import { useServices } from '../../../services/useServices.ts';
 import { useRemix } from '../../../studio/useRemix.ts';
 import { usePrompts } from '../../../ui/prompts/PromptHost.tsx';
@@ -19,6 +20,7 @@ export function useSongMenu(): () => void {
   const { serverUrl, sharing, reportError } = useServices();
   const { openMenu } = usePrompts();
   const { openSong } = useEditor();
+  const { reportItem } = useReportAndBlock();
   const remix = useRemix();
 
   return () => {
@@ -68,6 +70,8 @@ export function useSongMenu(): () => void {
         onPress: () => navigation.navigate('SongSettings', { songId }),
       },
     ];
-    openMenu({ title, items });
+    const report = reportItem({ kind: 'song', id: songId, name: title });
+
+    openMenu({ title, items: details?.role === 'creator' ? items : [...items, report] });
   };
 }

@@ -12,57 +12,67 @@ import { ScrollBody } from '../../../ui/ScrollBody.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { size, space } from '../../../ui/theme.ts';
 import { KitCard } from './KitCard.tsx';
+import { LengthSelector } from './panel/LengthSelector.tsx';
 import { useAddSampler } from './useAddSampler.ts';
 
 /** What a song with no samplers shows. */
-export function KitChooser(): ReactNode {
+export function KitChooser({ pattern }: { pattern: number }): ReactNode {
   const { t } = useTranslation(['patterns', 'common']);
   const messageOf = useFailureMessage();
   const { data: kits, error, isPending, refetch } = useKits();
   const addSampler = useAddSampler();
 
   return (
-    <ScrollBody contentContainerStyle={styles.content}>
-      <View style={styles.texts}>
-        <Text role="heading" variant="title">
-          {t('kits.title')}
-        </Text>
-        <Text color="quiet">{t('kits.message')}</Text>
-      </View>
+    <View style={styles.column}>
+      <ScrollBody contentContainerStyle={styles.content}>
+        <View style={styles.texts}>
+          <Text role="heading" variant="title">
+            {t('kits.title')}
+          </Text>
+          <Text color="quiet">{t('kits.message')}</Text>
+        </View>
 
-      {isPending && <LoadingState />}
-      {!kits && error && (
-        <Banner
-          tone="error"
-          message={messageOf(error)}
-          action={{ label: t('common:retry'), onPress: () => void refetch() }}
+        {isPending && <LoadingState />}
+        {!kits && error && (
+          <Banner
+            tone="error"
+            message={messageOf(error)}
+            action={{ label: t('common:retry'), onPress: () => void refetch() }}
+          />
+        )}
+        <View style={styles.cards}>
+          {kits?.map((kit, index) => (
+            <KitCard key={kit.id} kit={kit} index={index} />
+          ))}
+        </View>
+      </ScrollBody>
+
+      <View style={styles.footer}>
+        <Button
+          compact
+          variant="link"
+          icon={Plus}
+          label={t('addSampler.title')}
+          testID="add-sampler"
+          onPress={addSampler}
+          style={styles.add}
         />
-      )}
-      <View style={styles.cards}>
-        {kits?.map((kit, index) => (
-          <KitCard key={kit.id} kit={kit} index={index} />
-        ))}
+        <LengthSelector pattern={pattern} />
       </View>
-
-      <Button
-        variant="link"
-        icon={Plus}
-        label={t('addSampler.title')}
-        testID="add-sampler"
-        onPress={addSampler}
-      />
-    </ScrollBody>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-  },
+  column: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  content: { justifyContent: 'center', paddingHorizontal: space.sm },
   texts: { gap: space.xs, paddingHorizontal: space.sm },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  footer: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingRight: space.sm,
+    paddingVertical: 6,
+  },
+  add: { flexShrink: 1 },
 });

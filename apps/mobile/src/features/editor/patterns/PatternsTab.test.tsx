@@ -98,12 +98,9 @@ describe('the piano roll', () => {
     await tap('Triad');
     await tap('Seventh');
     await screen.findByRole('button', { name: 'Seventh' });
-    await perform('C4, step 1', 'activate');
-    await touch('piano-roll', 'tap', [at(7, 0)]);
+    await touch('piano-roll', 'tap', [at(0, 7)]);
 
-    expect(filledCells().filter((name) => name.endsWith('step 1'))).toEqual(
-      ['B♭4', 'G4', 'E♭4', 'C4'].map((note) => `${note}, step 1`),
-    );
+    expect(filledCells()).toEqual(['B♭4', 'G4', 'E♭4', 'C4'].map((note) => `${note}, step 1`));
   });
 
   test('a note left outside the scale keeps its row until it is removed', async () => {
@@ -117,6 +114,15 @@ describe('the piano roll', () => {
     await perform('E♭2, step 1', 'activate');
 
     expect(screen.queryByLabelText('E♭2, step 1')).not.toBeOnTheScreen();
+  });
+
+  test('a change of root leaves the notes in view', async () => {
+    const { creator, songId, bassId } = await openBassWithC2();
+
+    await creator.edit(songId, [updateSampler(bassId, { rootNote: 65 })]);
+    await screen.findByText('F aeolian');
+
+    expect(filledCells()).toEqual(['C2, step 1']);
   });
 
   test('a screen reader scrolls to higher pitches through the gutter', async () => {

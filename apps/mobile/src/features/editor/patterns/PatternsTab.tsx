@@ -17,10 +17,15 @@ export function PatternsTab(): ReactNode {
     <>
       <PatternPicker
         selected={pattern}
-        onPress={(chosen) => select({ pattern: chosen })}
-        onLongPress={openPatternMenu}
+        onPress={(chosen) =>
+          chosen === pattern ? openPatternMenu(chosen) : select({ pattern: chosen })
+        }
       />
-      {samplerId === null ? <KitChooser /> : <Tracks pattern={pattern} samplerId={samplerId} />}
+      {samplerId === null ? (
+        <KitChooser pattern={pattern} />
+      ) : (
+        <Tracks pattern={pattern} samplerId={samplerId} />
+      )}
     </>
   );
 }

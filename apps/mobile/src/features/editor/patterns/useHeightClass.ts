@@ -4,7 +4,7 @@ const SHORT_BELOW = 700;
 const TALL_FROM = 1000;
 
 /** A small phone, a usual one, or a tablet. */
-export type HeightClass = 'short' | 'regular' | 'tall';
+type HeightClass = 'short' | 'regular' | 'tall';
 
 export function useHeightClass(): HeightClass {
   const { height } = useWindowDimensions();

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../../../ui/toast.tsx';
 import type { StepSpan } from '../../stepSpan.ts';
 import { useEditor } from '../../useEditor.ts';
 import { notesStartingIn, wholePattern, type PatternTrack } from '../patternTrack.ts';
@@ -30,7 +29,6 @@ export function ClipboardRows({ track, measure, rhythmPitch, onCopied }: Props):
 
   function copy(span: StepSpan): void {
     setClip(copySpan(track, span));
-    showToast(t('actions.copied'), { tone: 'success' });
     onCopied();
   }
 

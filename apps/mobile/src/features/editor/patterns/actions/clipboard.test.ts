@@ -40,10 +40,10 @@ test('a track pasted over a measure is cut to fit', () => {
   expect(stepsIn(copyAndPaste(KICK, WHOLE_TRACK, KICK, SECOND_MEASURE), KICK)).toEqual([2, 18]);
 });
 
-test('a kick pasted into a bass gives it the same rhythm on one pitch', () => {
+test('a kick pasted into a bass holds one pitch from each hit to the next', () => {
   expect(notesIn(copyAndPaste(KICK, WHOLE_TRACK, BASS, WHOLE_TRACK, 36), BASS)).toMatchObject([
-    { step: 2, pitch: 36 },
-    { step: 21, pitch: 36 },
+    { step: 2, pitch: 36, lengthSteps: 19 },
+    { step: 21, pitch: 36, lengthSteps: 11 },
   ]);
 });
 

@@ -19,27 +19,34 @@ export function copySpan(track: PatternTrack, span: StepSpan): Clip {
   return { kind: track.sampler.kind, stepCount: span.stepCount, notes };
 }
 
-/**
- * Replaces a span with the clip, repeated or cut to fit. Between a drum and an instrument only the
- * rhythm carries over, all on `rhythmPitch`: that is how a bass line starts from the kick.
- */
+/** Replaces a span with the clip, repeated or cut to fit. */
 export function pasteClip(
   track: PatternTrack,
   span: StepSpan,
   clip: Clip,
   rhythmPitch: number,
 ): Change[] {
-  const keepsPitches = clip.kind === track.sampler.kind;
+  const notes = clip.kind === track.sampler.kind ? clip.notes : rhythmOf(clip, rhythmPitch);
 
   const pasted = stepsOf(span, clip.stepCount).flatMap((firstStep) =>
-    clip.notes.map((note) => {
-      const cell = { step: firstStep + note.step, pitch: keepsPitches ? note.pitch : rhythmPitch };
-      return { ...note, ...placeOf(track, cell) };
-    }),
+    notes.map((note) => ({ ...note, ...placeOf(track, note), step: firstStep + note.step })),
   );
 
   return [
     ...notesStartingIn(track, span).map(deleteNote),
     ...pasted.filter(({ step }) => isInSpan(step, span)).map(recreateNote),
   ];
+}
+
+/**
+ * What carries over between a drum and an instrument: one pitch, with each note held until the
+ * next. That is how a bass line starts from the kick.
+ */
+function rhythmOf({ notes, stepCount }: Clip, pitch: number): Note[] {
+  const steps = [...new Set(notes.map(({ step }) => step))].sort((a, b) => a - b);
+
+  return notes.map((note) => {
+    const nextStep = steps.find((step) => step > note.step) ?? stepCount;
+    return { ...note, pitch, lengthSteps: nextStep - note.step };
+  });
 }

@@ -1,5 +1,6 @@
 import {
   deleteNote,
+  hasNotes,
   PATTERN_NUMBERS,
   patternLength,
   patternSteps,
@@ -10,7 +11,6 @@ import {
   type Song,
 } from '@stepjam/core/song';
 
-import { hasNotes } from '../../hasNotes.ts';
 import { stepsOf } from '../../stepSpan.ts';
 import { recreateNote } from './recreateNote.ts';
 

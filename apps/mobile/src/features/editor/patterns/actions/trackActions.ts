@@ -16,8 +16,8 @@ import { stepsOf } from '../../stepSpan.ts';
 import { notesStartingIn, placeOf, wholePattern, type PatternTrack } from '../patternTrack.ts';
 import { recreateNote } from './recreateNote.ts';
 
-export type Direction = 1 | -1;
-export type Interval = 'semitone' | 'scaleStep' | 'octave';
+type Direction = 1 | -1;
+type Interval = 'semitone' | 'scaleStep' | 'octave';
 
 export function clearTrack(track: PatternTrack): Change[] {
   return [...track.notes.values()].map(deleteNote);

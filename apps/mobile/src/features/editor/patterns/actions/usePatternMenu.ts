@@ -1,11 +1,10 @@
-import { PATTERN_NUMBERS, type Song } from '@stepjam/core/song';
+import { hasNotes, patternsWithNotes, type Song } from '@stepjam/core/song';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Eraser from 'lucide-react-native/icons/eraser';
 import { useTranslation } from 'react-i18next';
 
 import type { MenuItem } from '../../../../ui/prompts/MenuSheet.tsx';
 import { usePrompts } from '../../../../ui/prompts/PromptHost.tsx';
-import { hasNotes } from '../../hasNotes.ts';
 import { useEditor } from '../../useEditor.ts';
 import { clearPattern, duplicatePattern, nextEmptyPattern } from './patternActions.ts';
 
@@ -47,7 +46,7 @@ export function usePatternMenu(): (pattern: number) => void {
   }
 
   function itemsOfEmpty(pattern: number): MenuItem[] {
-    return PATTERN_NUMBERS.filter((source) => hasNotes(getSong(), source)).map((source) => ({
+    return patternsWithNotes(getSong()).map((source) => ({
       icon: CopyPlus,
       label: t('pattern.startFrom', { pattern: source }),
       onPress: () => duplicate(source, pattern),

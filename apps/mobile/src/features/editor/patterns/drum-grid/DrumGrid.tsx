@@ -19,7 +19,7 @@ import { DrumPads } from './DrumPads.tsx';
 import { DrumPlayhead } from './DrumPlayhead.tsx';
 import { drumStroke } from './drumStrokes.ts';
 
-const HEIGHTS = { short: 100, regular: 140, tall: 260 };
+const HEIGHTS = { short: 100, regular: 132, tall: 260 };
 
 export function DrumGrid({ track }: { track: PatternTrack }): ReactNode {
   const { t } = useTranslation('patterns');

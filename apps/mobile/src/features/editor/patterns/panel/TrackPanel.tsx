@@ -1,4 +1,4 @@
-import { STEPS_PER_MEASURE, type TrackPlace } from '@stepjam/core/song';
+import type { TrackPlace } from '@stepjam/core/song';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,6 @@ import { colors, radius } from '../../../../ui/theme.ts';
 import { useEditor } from '../../useEditor.ts';
 import { DrumGrid } from '../drum-grid/DrumGrid.tsx';
 import { PianoRoll } from '../piano-roll/PianoRoll.tsx';
-import { COLUMN_COUNT } from '../strokes/grid.ts';
 import { usePatternTrack } from '../usePatternTrack.ts';
 import { DrumTools } from './DrumTools.tsx';
 import { InstrumentTools } from './InstrumentTools.tsx';
@@ -41,7 +40,7 @@ export function TrackPanel({ pattern, samplerId, onShowOverview, onUnfold }: Pro
     <View style={[styles.panel, !isDrum && !onUnfold && styles.tall]}>
       <TrackHeader pattern={pattern} sampler={sampler} onShowOverview={onShowOverview} />
       {!onUnfold && <Notes pattern={pattern} samplerId={samplerId} />}
-      <PageBar pattern={pattern} stepsPerPage={isDrum ? STEPS_PER_MEASURE : COLUMN_COUNT} />
+      <PageBar pattern={pattern} sampler={sampler} />
       {onUnfold ? (
         <Button
           compact

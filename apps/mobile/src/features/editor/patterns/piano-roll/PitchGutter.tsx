@@ -55,19 +55,17 @@ export const PitchGutter = memo(function PitchGutter(props: Props): ReactNode {
             rowHeight={view.grid.cellSize.height}
           />
         </Animated.View>
-        <ChevronUp color={colors.faint} size={12} />
-        <ChevronDown color={colors.faint} size={12} />
+        <View style={styles.arrows}>
+          <ChevronUp color={colors.quiet} size={14} />
+          <ChevronDown color={colors.quiet} size={14} />
+        </View>
       </View>
     </GestureDetector>
   );
 });
 
 const styles = StyleSheet.create({
-  gutter: {
-    width: WIDTH,
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    overflow: 'hidden',
-  },
+  gutter: { width: WIDTH, overflow: 'hidden' },
+  arrows: { flex: 1, alignItems: 'center', justifyContent: 'space-between', pointerEvents: 'none' },
   rows: { position: 'absolute', top: 0, width: WIDTH, pointerEvents: 'none' },
 });

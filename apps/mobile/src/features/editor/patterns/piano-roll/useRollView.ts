@@ -42,6 +42,9 @@ export function useRollView(track: PatternTrack, size: Size): ScrollableView {
   if (openedPattern !== track.pattern) {
     setOpenedPattern(track.pattern);
     setScrolledPitch(pitchRevealing(track, view) ?? scrolledPitch);
+  } else if (scrolledPitch === undefined && track.notes.size > 0) {
+    // From here on, a new sound or root must not carry the view away from the notes.
+    setScrolledPitch(homePitch);
   }
 
   const scrollTo = useCallback(
