@@ -36,7 +36,9 @@ module.exports = {
     },
     {
       name: 'only-the-phone-entry-imports-device',
-      from: { pathNot: `^apps/mobile/index\\.ts$|${APP}/device/|^tools/phone-engine/|^bench/` },
+      from: {
+        pathNot: `^apps/mobile/(e2e/app/)?index\\.ts$|${APP}/device/|^tools/phone-engine/|^bench/`,
+      },
       to: { path: `${APP}/device/` },
     },
   ].map((rule) => ({ ...rule, severity: 'error' })),
