@@ -25,6 +25,7 @@ export function createHiddenPages(): HiddenPages {
       <View key={id} aria-hidden style={styles.hidden}>
         <WebView
           ref={webView}
+          originWhitelist={['*']}
           source={{ html }}
           onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
           onError={onDeath}

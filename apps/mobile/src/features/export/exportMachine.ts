@@ -1,5 +1,5 @@
 import type { Result } from 'neverthrow';
-import { assign, fromCallback, fromPromise, setup } from 'xstate';
+import { assign, enqueueActions, fromCallback, fromPromise, setup } from 'xstate';
 
 import type { LocalExport } from '../../account/localExports.ts';
 import { UNREACHABLE } from '../../api/failure.ts';
@@ -61,6 +61,12 @@ export const exportMachine = setup({
         return sent?.isErr() ? sent.error : null;
       },
     ),
+  },
+  actions: {
+    crash: enqueueActions(({ context, enqueue }, { error }: { error: unknown }) => {
+      enqueue.assign({ failure: toExportFailure(error) });
+      enqueue(() => context.exporter.reportError(error));
+    }),
   },
   guards: {
     isOffline: ({ context }) => context.exporter.isOffline(),
@@ -136,7 +142,7 @@ export const exportMachine = setup({
             },
             onError: {
               target: '#failed',
-              actions: assign({ failure: ({ event }) => toExportFailure(event.error) }),
+              actions: { type: 'crash', params: ({ event }) => event },
             },
           },
         },
@@ -162,7 +168,7 @@ export const exportMachine = setup({
             ],
             onError: {
               target: '#failed',
-              actions: assign({ failure: ({ event }) => toExportFailure(event.error) }),
+              actions: { type: 'crash', params: ({ event }) => event },
             },
           },
         },

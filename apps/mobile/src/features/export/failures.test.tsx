@@ -9,8 +9,32 @@ import { decodeOgg } from '../../../test/ogg.ts';
 import { openPage, pageThat } from '../../../test/openPage.ts';
 import { launchApp } from '../../../test/phone.tsx';
 import { songLink } from '../../../test/server.ts';
+import type { Fetch } from '../../api/http.ts';
+import type { Services } from '../../services/services.ts';
 
 const ON_THIS_PHONE = /The file is on this phone/;
+
+/** Exports on a phone that has these in place of its usual stand-ins. */
+async function exportWith(services: Partial<Services>) {
+  const beat = await openArrangedBeat();
+  screen.unmount();
+  const phone = launchApp({ signedInAs: beat.creator, link: songLink(beat.songId), services });
+
+  await openExport();
+  await tap('Export song');
+  return { ...beat, phone };
+}
+
+/** Exports over a network on which the first chunk of the upload meets this fate. */
+function exportWithFirstChunk(fate: Fetch) {
+  const putChunk = jest
+    .fn<ReturnType<Fetch>, Parameters<Fetch>>(fetch)
+    .mockImplementationOnce(fate);
+
+  return exportWith({
+    fetch: (url, options) => (options.method === 'PUT' ? putChunk : fetch)(url, options),
+  });
+}
 
 async function exportOffline() {
   const beat = await openArrangedBeat();
@@ -81,15 +105,46 @@ test('a phone that fills up says so, and gets its space back', async () => {
 });
 
 test('a sample that cannot be loaded fails the export by name', async () => {
-  const { creator, songId } = await openArrangedBeat();
-  screen.unmount();
   const audioFiles = createAudioFiles(() => Promise.reject(new Error('Network request failed')));
-  launchApp({ signedInAs: creator, link: songLink(songId), services: { audioFiles } });
 
-  await openExport();
-  await tap('Export song');
+  await exportWith({ audioFiles });
 
   expect(await screen.findByText(/^“Dusty Kick” couldn’t be loaded/)).toBeOnTheScreen();
+});
+
+test('a fault of any other kind fails the export, not the app', async () => {
+  await exportWith({
+    openPage() {
+      throw new Error('No web view');
+    },
+  });
+
+  expect(await screen.findByText(/^The song couldn’t be rendered/)).toBeOnTheScreen();
+});
+
+test('a refused upload is retried without a second render', async () => {
+  const refusal = JSON.stringify({ code: 'export_quota', message: 'There is no room.' });
+  const { phone, expectStatuses } = await exportWithFirstChunk(() =>
+    Promise.resolve(new Response(refusal, { status: 409 })),
+  );
+  await screen.findByText(/^Your exports have filled your space/);
+  await expectStatuses('failed');
+
+  await tap('Retry upload');
+
+  await expectStatuses('done');
+  expect(phone.openPage).toHaveBeenCalledTimes(1);
+});
+
+test('a cancelled upload leaves the file on the phone alone', async () => {
+  const { expectStatuses } = await exportWithFirstChunk(async () => {
+    await tap('Cancel');
+    throw new Error('Network request failed');
+  });
+
+  await screen.findByText('Not uploaded');
+
+  await expectStatuses();
 });
 
 describe('an export made offline', () => {

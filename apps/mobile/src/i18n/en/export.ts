@@ -1,6 +1,7 @@
 export const exportText = {
   title: 'Export',
   facts: '{{length}} · {{bpm}} BPM · Stereo OGG',
+  intro: 'The whole arrangement becomes one audio file, to play, share or publish.',
   start: 'Export song',
   again: 'Export again',
   retryUpload: 'Retry upload',
@@ -38,7 +39,6 @@ export const exportText = {
     share: 'The file couldn’t be shared. Check your connection and your phone’s free space.',
   },
   earlier: 'Earlier exports',
-  noEarlier: 'None yet. Each export is kept here, to play and share later.',
   entry: {
     play: 'Play the export of {{date}}',
     stop: 'Stop playing the export of {{date}}',

@@ -3,6 +3,7 @@ import type { exportText as en } from '../en/export.ts';
 export const exportText: typeof en = {
   title: 'Esporta',
   facts: '{{length}} · {{bpm}} BPM · OGG stereo',
+  intro: 'L’intero arrangiamento diventa un file audio da ascoltare, condividere o pubblicare.',
   start: 'Esporta il brano',
   again: 'Esporta di nuovo',
   retryUpload: 'Riprova a caricare',
@@ -16,7 +17,7 @@ export const exportText: typeof en = {
     soloed_other: 'Si esportano soltanto le {{count}} tracce in solo: {{names}}.',
     soundless_one: 'Una traccia è senza suono e resta fuori.',
     soundless_other: '{{count}} tracce sono senza suono e restano fuori.',
-    silent: 'In questo arrangiamento non suona nulla: il file sarà muto.',
+    silent: 'In questo arrangiamento non suona nulla: il mix sarà muto.',
     openMixer: 'Mixer',
   },
   leave: {
@@ -26,12 +27,13 @@ export const exportText: typeof en = {
   },
   done: {
     creator:
-      'Il file è pronto. Pubblicalo per avere un link aperto a tutti e un posto in Community.',
-    participant: 'Il file è pronto. Può pubblicarlo solo chi ha creato il brano.',
+      'Il mix è pronto. Pubblicalo per avere un link aperto a tutti e un posto in Community.',
+    participant: 'Il mix è pronto. Può pubblicarlo solo chi ha creato il brano.',
     published: 'È in Community, e chiunque abbia il link può ascoltarlo.',
   },
   failures: {
-    offline: 'Server irraggiungibile. Il file è sul telefono: puoi già ascoltarlo e condividerlo.',
+    offline:
+      'Server non raggiungibile. Il file è sul telefono: puoi già ascoltarlo e condividerlo.',
     sample_unavailable:
       'Impossibile caricare “{{name}}”. Controlla la connessione o cambia quel suono.',
     sample_unknown:
@@ -44,12 +46,11 @@ export const exportText: typeof en = {
     unreadable_file: 'Il file non è più sul telefono. Riprova per rifare il rendering.',
     share: 'Impossibile condividere il file. Controlla la connessione e lo spazio sul telefono.',
   },
-  earlier: 'Esportazioni precedenti',
-  noEarlier: 'Ancora nessuna. Le ritroverai qui, da ascoltare e condividere.',
+  earlier: 'Mix precedenti',
   entry: {
-    play: 'Ascolta l’esportazione del {{date}}',
-    stop: 'Ferma l’ascolto dell’esportazione del {{date}}',
-    menu: 'Altro per l’esportazione del {{date}}',
+    play: 'Ascolta il mix del {{date}}',
+    stop: 'Ferma il mix del {{date}}',
+    menu: 'Altro per il mix del {{date}}',
     size: '{{megabytes, number}} MB',
   },
   statuses: {
@@ -70,13 +71,13 @@ export const exportText: typeof en = {
   downloading: 'Download del file…',
   unpublishing: {
     title: 'Ritirare la pubblicazione?',
-    message: 'Il file sparisce dalla Community e il suo link smette di funzionare per sempre.',
+    message: 'Il mix sparisce dalla Community e il suo link smette di funzionare per sempre.',
     confirm: 'Ritira la pubblicazione',
   },
   deleting: {
-    title: 'Eliminare questa esportazione?',
+    title: 'Eliminare questo mix?',
     message: 'Il brano resta com’è.',
     published: 'Il suo link smette di funzionare. Il brano resta com’è.',
-    confirm: 'Elimina l’esportazione',
+    confirm: 'Elimina il mix',
   },
 };

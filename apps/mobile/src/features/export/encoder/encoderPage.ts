@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import encoder from '../../../../generated/ogg-encoder.json';
 
-/** About 220 kbit/s. At 8, a noisy song of the greatest length would be too large for the server. */
+/** Nominally 224 kbit/s, at which the longest song takes two thirds of the server's limit. */
 const VORBIS_QUALITY = 7;
 
 /** Audio travels as the base64 of 32-bit floats. */

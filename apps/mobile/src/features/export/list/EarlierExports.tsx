@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { ErrorBanner } from '../../../ui/ErrorBanner.tsx';
-import { ListRow } from '../../../ui/ListRow.tsx';
 import { LoadingState } from '../../../ui/LoadingState.tsx';
 import { SectionTitle } from '../../../ui/SectionTitle.tsx';
 import type { Entry } from './entries.ts';
@@ -20,7 +19,7 @@ interface Props extends Pick<EntryProps, 'openSong' | 'onUpload'> {
 
 export function EarlierExports({ entries, query, children, ...row }: Props): ReactNode {
   const { t } = useTranslation('export');
-  const { error, isPending, isSuccess, refetch } = query;
+  const { error, isPending, refetch } = query;
 
   return (
     <FlatList
@@ -29,12 +28,11 @@ export function EarlierExports({ entries, query, children, ...row }: Props): Rea
       ListHeaderComponent={
         <>
           {children}
-          <SectionTitle>{t('earlier')}</SectionTitle>
+          {(entries.length > 0 || error) && <SectionTitle>{t('earlier')}</SectionTitle>}
           {isPending && <LoadingState />}
           {error && <ErrorBanner error={error} onRetry={() => void refetch()} />}
         </>
       }
-      ListEmptyComponent={isSuccess ? <ListRow color="quiet" title={t('noEarlier')} /> : null}
     />
   );
 }

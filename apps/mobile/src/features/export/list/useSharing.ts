@@ -21,7 +21,7 @@ interface SharingActions {
 
 export function useSharing(openSong: OpenSong, entry: Entry): SharingActions {
   const { t } = useTranslation('export');
-  const { sharing, exportFiles, audioFiles, serverUrl } = useServices();
+  const { sharing, exportFiles, audioFiles, serverUrl, reportError } = useServices();
   const { token } = useAccount();
   const title = useSong(openSong, ({ settings }) => settings.title);
   const audio = audioOf(entry, exportFiles);
@@ -59,8 +59,12 @@ export function useSharing(openSong: OpenSong, entry: Entry): SharingActions {
     shareLink: {
       label: t('shareLink'),
       testID: 'share-export-link',
-      onPress: () => void sharing.shareLink({ url, title }),
+      onPress: () => void sharing.shareLink({ url, title }).catch(reportError),
     },
-    copyLink: { label: t('copyLink'), testID: 'copy-export-link', onPress: () => void copy(url) },
+    copyLink: {
+      label: t('copyLink'),
+      testID: 'copy-export-link',
+      onPress: () => void copy(url).catch(reportError),
+    },
   };
 }

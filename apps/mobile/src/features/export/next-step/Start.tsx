@@ -11,6 +11,7 @@ import { useSong, useSongState } from '../../../studio/useSong.ts';
 import type { OpenSong } from '../../../sync/types.ts';
 import { Banner } from '../../../ui/Banner.tsx';
 import { Button } from '../../../ui/Button.tsx';
+import { Text } from '../../../ui/Text.tsx';
 
 interface Props {
   openSong: OpenSong;
@@ -48,12 +49,17 @@ export function Start({ openSong, onStart }: Props): ReactNode {
   }
 
   return (
-    <Button
-      variant="primary"
-      icon={Download}
-      label={t('start')}
-      testID="start-export"
-      onPress={onStart}
-    />
+    <>
+      <Text variant="detail" color="quiet">
+        {t('intro')}
+      </Text>
+      <Button
+        variant="primary"
+        icon={Download}
+        label={t('start')}
+        testID="start-export"
+        onPress={onStart}
+      />
+    </>
   );
 }

@@ -17,6 +17,7 @@ import { renderFile } from './renderFile.ts';
 export interface Exporter {
   isOffline(): boolean;
   keepAwake(): () => void;
+  reportError(error: unknown): void;
   /** Null if the server did not take it. The song is rendered all the same. */
   queue(signal: AbortSignal): Promise<string | null>;
   render(exportId: string | null, progress: Progress): Promise<Result<LocalExport, ExportFailure>>;
@@ -77,6 +78,7 @@ export function createExporter(dependencies: ExportDependencies): Exporter {
   return {
     isOffline: () => openSong.store.getState().isOffline,
     keepAwake: services.keepAwake,
+    reportError: services.reportError,
 
     async queue(signal) {
       const exportId = await beginExport(http, openSong).unwrapOr(null);
