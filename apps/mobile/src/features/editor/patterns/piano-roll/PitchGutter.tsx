@@ -9,13 +9,13 @@ import Animated from 'react-native-reanimated';
 
 import { useNoteNames } from '../../../../i18n/useNoteNames.ts';
 import { colors } from '../../../../ui/theme.ts';
+import { useAdjustActions } from '../../../../ui/useAdjustActions.ts';
 import { pitchesInView, type RollView } from './rollGeometry.ts';
 import { RowNames } from './RowNames.tsx';
 import type { RollScroll } from './useRollScroll.ts';
 
 /** On a phone 390 points wide, this leaves 44 for each step. */
 const WIDTH = 38;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface Props {
   sampler: Sampler;
@@ -29,6 +29,7 @@ export const PitchGutter = memo(function PitchGutter(props: Props): ReactNode {
   const { sampler, view, scroll, onScrollTo } = props;
   const { t } = useTranslation('patterns');
   const { pitchName } = useNoteNames();
+  const adjustActions = useAdjustActions(t('gutter.name'));
   const names = pitchesInView(view).map((pitch) => pitchName(pitch, sampler));
 
   function turnPage({ nativeEvent }: AccessibilityActionEvent): void {
@@ -43,7 +44,7 @@ export const PitchGutter = memo(function PitchGutter(props: Props): ReactNode {
         accessibilityRole="adjustable"
         aria-label={t('gutter.name')}
         aria-valuetext={t('gutter.range', { lowest: names.at(-1), highest: names[0] })}
-        accessibilityActions={ADJUST_ACTIONS}
+        accessibilityActions={adjustActions}
         onAccessibilityAction={turnPage}
         testID="pitch-gutter"
         style={styles.gutter}
