@@ -7,7 +7,7 @@ import type { Tx } from '../db/database.ts';
 import type { ClientKey } from '../sync/clientProgress.ts';
 import { countChanges } from '../sync/countChanges.ts';
 import { readEdits } from '../sync/editLog.ts';
-import { MAX_APPLIED_CHANGES, tooMuchAtOnce, type Inverse } from '../sync/write/planWrite.ts';
+import { MAX_CHANGES_PER_WRITE, tooMuchAtOnce, type Inverse } from '../sync/write/planWrite.ts';
 import { createLaterWork } from './laterWork.ts';
 
 /** Work older than this is still spared wherever its values differ from the undone edit's. */
@@ -26,9 +26,9 @@ export async function readInverses(
     songId,
     where: sql`user_id = ${userId} and client_id = ${clientId} and seq = any(${seqs})`,
     maxEdits: seqs.length,
-    maxChanges: MAX_APPLIED_CHANGES,
+    maxChanges: MAX_CHANGES_PER_WRITE,
   });
-  if (countChanges(undone) >= MAX_APPLIED_CHANGES) throw tooMuchAtOnce();
+  if (countChanges(undone) >= MAX_CHANGES_PER_WRITE) throw tooMuchAtOnce();
 
   const oldest = undone.at(-1);
   if (!oldest) return inverses;

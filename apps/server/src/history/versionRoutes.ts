@@ -1,5 +1,4 @@
 import {
-  MAX_NAMED_VERSIONS,
   saveVersionRequestSchema,
   savedVersionSchema,
   versionParamsSchema,
@@ -9,14 +8,14 @@ import {
 } from '@stepjam/core/api/history';
 import { songParamsSchema } from '@stepjam/core/api/songs';
 
-import type { Database, Tx } from '../db/database.ts';
-import { ApiError } from '../http/ApiError.ts';
+import type { Database } from '../db/database.ts';
 import { callerOf } from '../http/authentication.ts';
 import type { App } from '../http/createHttpApp.ts';
 import type { RateLimits } from '../http/rateLimits.ts';
-import { lockSong, requireAccess } from '../songs/access.ts';
+import { requireAccess } from '../songs/access.ts';
 import type { SongCache } from '../songs/songCache.ts';
-import { describeVersion, insertVersion, listVersions, readVersion } from './versions.ts';
+import { deleteNamedVersion, saveNamedVersion } from './namedVersions.ts';
+import { listVersions, readVersion } from './versions.ts';
 
 const NAMING_RATE = { points: 30, perSeconds: 60 };
 
@@ -62,14 +61,9 @@ export function registerVersionRoutes(app: App, dependencies: VersionDependencie
       const songId = request.params.id;
       await namingLimit.consume(userId);
 
-      return database.asUser(userId, async (tx) => {
-        await lockSong(tx, songId, 'edit');
-        await requireRoomForNamedVersion(tx, songId, userId);
-
-        const state = await songCache.read(tx, songId);
-        const id = await insertVersion(tx, state, { userId, reason: 'named', ...request.body });
-        return describeVersion(tx, songId, id);
-      });
+      return database.asUser(userId, (tx) =>
+        saveNamedVersion(tx, songCache, { songId, userId }, request.body.name),
+      );
     },
   );
 
@@ -96,31 +90,8 @@ export function registerVersionRoutes(app: App, dependencies: VersionDependencie
       const { userId } = callerOf(request);
       const { id: songId, versionId } = request.params;
 
-      await database.asUser(userId, async (tx) => {
-        await requireAccess(tx, songId, 'edit');
-
-        const { reason, user } = await describeVersion(tx, songId, versionId);
-        if (reason !== 'named' || user?.id !== userId) {
-          throw new ApiError(403, 'forbidden', 'You can delete only the versions that you named.');
-        }
-        await tx.deleteFrom('songVersions').where('id', '=', versionId).execute();
-      });
+      await database.asUser(userId, (tx) => deleteNamedVersion(tx, { songId, userId }, versionId));
       return reply.status(204).send();
     },
   );
-}
-
-async function requireRoomForNamedVersion(tx: Tx, songId: string, userId: string): Promise<void> {
-  const named = await tx
-    .selectFrom('songVersions')
-    .select('id')
-    .where('songId', '=', songId)
-    .where('userId', '=', userId)
-    .where('reason', '=', 'named')
-    .execute();
-
-  if (named.length >= MAX_NAMED_VERSIONS) {
-    const message = `You can name up to ${MAX_NAMED_VERSIONS} versions of a song. Delete one first.`;
-    throw new ApiError(409, 'version_limit', message, { limit: MAX_NAMED_VERSIONS });
-  }
 }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import type { Tx } from '../db/database.ts';
 import { ApiError } from '../http/ApiError.ts';
+import { takeSongLock } from './locks.ts';
 
 /** What a person is to a song, as the SQL function `song_standing` defines it. */
 export type Standing = 'creator' | 'invited' | 'joined' | 'visitor' | 'removed' | 'outsider';
@@ -36,19 +37,21 @@ export async function requireAccess(tx: Tx, songId: string, need: Need): Promise
   `.execute(tx);
 
   const standing = rows[0]?.standing;
-  if (!standing)
+  if (!standing) {
     throw new ApiError(404, 'song_deleted', 'This song was deleted, or never existed.');
-
-  const { allowed, refusal } = RULES[need];
-  if (standing === 'outsider' || !allowed.includes(standing)) {
-    throw new ApiError(403, 'forbidden', refusal);
   }
+
+  if (!allows(standing, need)) throw new ApiError(403, 'forbidden', RULES[need].refusal);
   return standing;
+}
+
+export function allows(standing: Standing | null, need: Need): standing is ReaderStanding {
+  return RULES[need].allowed.some((allowed) => allowed === standing);
 }
 
 /** `requireAccess`, after waiting until nobody else is changing the song or who may edit it. */
 export async function lockSong(tx: Tx, songId: string, need: Need): Promise<ReaderStanding> {
-  await sql`select pg_advisory_xact_lock(song_lock_key(${songId}))`.execute(tx);
+  await takeSongLock(tx, songId);
   return requireAccess(tx, songId, need);
 }
 

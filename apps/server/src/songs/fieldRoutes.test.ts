@@ -1,4 +1,4 @@
-import { createNote } from '@stepjam/core/song';
+import { createNote, createSampler } from '@stepjam/core/song';
 import { BASS, KICK, kickAt } from '@stepjam/core/test/songs';
 import { expect, test } from 'vitest';
 
@@ -83,4 +83,30 @@ test('DELETE /samplers/:id deletes a sampler with its notes', async () => {
   await song.creator.delete(`/samplers/${KICK}`);
 
   expect(await getSong(song)).toMatchObject({ samplers: [{ id: BASS }], notes: [] });
+});
+
+test('DELETE /samplers/:id does not guess between two of my songs', async () => {
+  const { creator } = await startSong(server);
+  const { id } = (await creator.post('/songs', { title: 'Other' })).json();
+  const sameKick = createSampler(KICK, { kind: 'drum', sampleId: null });
+  await sendEdit(creator, { path: `/songs/${id}` }, sameKick);
+
+  const reply = await creator.delete(`/samplers/${KICK}`);
+
+  expect(reply.json().message).toContain('songId');
+});
+
+test('a field that a song does not have is named, not ignored', async () => {
+  const song = await startSong(server);
+
+  const reply = await song.creator.put(`${song.path}/fields`, { tempo: 90 });
+
+  expect(reply.json().message).toContain('tempo');
+});
+
+test("a note's field outside its fields is named, not ignored", async () => {
+  const song = await startSong(server);
+  const body = { songId: song.id, ...kickAt(4), op: 'create', velocity: 20 };
+
+  expect((await song.creator.patch('/notes', body)).json().message).toContain('velocity');
 });

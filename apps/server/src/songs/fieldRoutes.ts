@@ -5,16 +5,16 @@ import {
 } from '@stepjam/core/api/songs';
 import { noteRequestSchema, writeReplySchema } from '@stepjam/core/api/sync';
 import { deleteSampler, idSchema, noteKey, updateSong } from '@stepjam/core/song';
-import { sql } from 'kysely';
 import { z } from 'zod';
 
-import type { Database, Tx } from '../db/database.ts';
+import type { Database } from '../db/database.ts';
 import { ApiError } from '../http/ApiError.ts';
 import { callerOf } from '../http/authentication.ts';
 import type { App } from '../http/createHttpApp.ts';
 import type { SongWriter } from '../sync/write/songWriter.ts';
-import { lockSong } from './access.ts';
 import type { AccessChanges } from './accessChanges.ts';
+import { findSongOfSampler } from './findSongOfSampler.ts';
+import { setVisibility } from './setVisibility.ts';
 
 interface FieldDependencies {
   database: Database;
@@ -98,7 +98,7 @@ export function registerFieldRoutes(app: App, dependencies: FieldDependencies): 
       const samplerId = request.params.id;
 
       return songWriter.writeEdit({
-        songId: request.query.songId ?? (await findSongOf(database, samplerId, userId)),
+        songId: request.query.songId ?? (await findSongOfSampler(database, samplerId, userId)),
         userId,
         need: 'edit',
         kind: 'edit',
@@ -106,37 +106,4 @@ export function registerFieldRoutes(app: App, dependencies: FieldDependencies): 
       });
     },
   );
-}
-
-async function setVisibility(tx: Tx, songId: string, visibility: Visibility): Promise<void> {
-  await lockSong(tx, songId, 'manage');
-  await tx.updateTable('songs').set({ visibility }).where('id', '=', songId).execute();
-  if (visibility === 'public') return;
-
-  await tx
-    .deleteFrom('participants')
-    .where('songId', '=', songId)
-    .where('role', '=', 'editor')
-    .where('isInvited', '=', false)
-    .execute();
-}
-
-/**
- * Looks as the owner, because the policies show the samplers of one known song only. Anyone can
- * give a sampler an id that another song uses, so the caller's own songs come first.
- */
-async function findSongOf(
-  { asOwner }: Database,
-  samplerId: string,
-  userId: string,
-): Promise<string> {
-  const sampler = await asOwner
-    .selectFrom('samplers')
-    .select('songId')
-    .where('id', '=', samplerId)
-    .orderBy(sql`song_standing(song_id, ${userId})`)
-    .limit(1)
-    .executeTakeFirstOrThrow(() => new ApiError(404, 'not_found', 'There is no such sampler.'));
-
-  return sampler.songId;
 }

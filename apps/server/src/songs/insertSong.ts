@@ -3,6 +3,7 @@ import { toContent, type Song } from '@stepjam/core/song';
 import { sql } from 'kysely';
 
 import type { Tx } from '../db/database.ts';
+import { lockAllowance } from '../db/lockAllowance.ts';
 import { ApiError } from '../http/ApiError.ts';
 import { requireAccess } from './access.ts';
 import { changedRows } from './changedRows.ts';
@@ -46,8 +47,7 @@ async function storeContent(tx: Tx, before: Song | undefined, after: Song): Prom
 }
 
 async function requireRoomForSong(tx: Tx, ownerId: string): Promise<void> {
-  // Otherwise two requests could both take the last place.
-  await sql`select pg_advisory_xact_lock(hashtext('songs'), hashtext(${ownerId}))`.execute(tx);
+  await lockAllowance(tx, 'songs');
 
   const { count } = await tx
     .selectFrom('songs')

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../db/database.ts';
 import type { Job } from '../jobs/job.ts';
 
-/** Time enough for the files of a song's exports to be cleared away first. */
+/** Until then, an operator can bring back a song that was deleted by mistake. */
 const DAYS_UNTIL_PURGE = 7;
 
 export function createSongJobs({ database }: { database: Database }): Job[] {

@@ -2,16 +2,13 @@ import {
   participantParamsSchema,
   participantsReplySchema,
   songParamsSchema,
-  type Participant,
 } from '@stepjam/core/api/songs';
-import { sql } from 'kysely';
 
-import type { Database, Tx } from '../db/database.ts';
-import { ApiError } from '../http/ApiError.ts';
+import type { Database } from '../db/database.ts';
 import { callerOf } from '../http/authentication.ts';
 import type { App } from '../http/createHttpApp.ts';
-import { lockSong, requireAccess } from './access.ts';
 import type { AccessChanges } from './accessChanges.ts';
+import { leaveSong, listParticipants, removeParticipant } from './participants.ts';
 
 interface ParticipantDependencies {
   database: Database;
@@ -30,11 +27,11 @@ export function registerParticipantRoutes(app: App, dependencies: ParticipantDep
         response: { 200: participantsReplySchema },
       },
     },
-    (request) =>
-      database.asUser(callerOf(request).userId, async (tx) => {
-        await requireAccess(tx, request.params.id, 'read');
-        return { participants: await listParticipants(tx, request.params.id) };
-      }),
+    async (request) => ({
+      participants: await database.asUser(callerOf(request).userId, (tx) =>
+        listParticipants(tx, request.params.id),
+      ),
+    }),
   );
 
   app.delete(
@@ -45,56 +42,12 @@ export function registerParticipantRoutes(app: App, dependencies: ParticipantDep
       const { id: songId, userId } = request.params;
 
       await database.asUser(caller.userId, (tx) =>
-        userId === caller.userId ? leave(tx, songId, userId) : remove(tx, songId, userId),
+        userId === caller.userId
+          ? leaveSong(tx, songId, userId)
+          : removeParticipant(tx, songId, userId),
       );
       await accessChanges.announce({ songId });
       return reply.status(204).send();
     },
   );
-}
-
-async function listParticipants(tx: Tx, songId: string): Promise<Participant[]> {
-  const rows = await tx
-    .selectFrom('participants')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['userId', 'displayName', 'role', 'isInvited', 'joinedAt'])
-    .where('songId', '=', songId)
-    .orderBy('role')
-    .orderBy('joinedAt')
-    .execute();
-
-  return rows.map(({ isInvited, joinedAt, ...participant }) => ({
-    ...participant,
-    joinedByEditing: participant.role === 'editor' && !isInvited,
-    joinedAt: joinedAt.toISOString(),
-  }));
-}
-
-async function leave(tx: Tx, songId: string, userId: string): Promise<void> {
-  const standing = await lockSong(tx, songId, 'participate');
-  if (standing === 'creator') {
-    throw new ApiError(403, 'forbidden', 'The creator cannot leave a song, only delete it.');
-  }
-
-  await deleteParticipant(tx, songId, userId);
-}
-
-/** It holds for someone who has left already, or a vandal could leave to avoid it. */
-async function remove(tx: Tx, songId: string, userId: string): Promise<void> {
-  await lockSong(tx, songId, 'manage');
-  await deleteParticipant(tx, songId, userId);
-
-  await sql`
-    insert into removals (song_id, user_id)
-    select ${songId}, id from users where id = ${userId}
-    on conflict (song_id, user_id) do update set removed_at = now()
-  `.execute(tx);
-}
-
-async function deleteParticipant(tx: Tx, songId: string, userId: string): Promise<void> {
-  await tx
-    .deleteFrom('participants')
-    .where('songId', '=', songId)
-    .where('userId', '=', userId)
-    .execute();
 }

@@ -77,10 +77,10 @@ export const restoreRequestSchema = z.strictObject({
 export type RestoreRequest = z.infer<typeof restoreRequestSchema>;
 
 /** `POST /songs/:id/revert`: all of one person's kept edits, or one edit. */
-export const revertRequestSchema = z.union([
-  z.strictObject({ userId: idSchema }),
-  z.strictObject({ version: versionSchema }),
-]);
+export const revertRequestSchema = z.union(
+  [z.strictObject({ userId: idSchema }), z.strictObject({ version: versionSchema })],
+  'Give either a userId or a version',
+);
 export type RevertRequest = z.infer<typeof revertRequestSchema>;
 
 /** `POST /songs/:id/remix` copies the song, or a saved version, and answers with the new song. */

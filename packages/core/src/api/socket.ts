@@ -26,7 +26,11 @@ const placeSchema = z.object({
 export type Place = z.infer<typeof placeSchema>;
 
 /** All that a phone sends. */
-export const clientMessageSchema = placeSchema.extend({ type: z.literal('presence') });
+export const clientMessageSchema = z.object({
+  type: z.literal('presence'),
+  pattern: placeSchema.shape.pattern.default(null),
+  samplerId: placeSchema.shape.samplerId.default(null),
+});
 export type ClientMessage = z.infer<typeof clientMessageSchema>;
 
 export const presenceSchema = placeSchema.extend({ userId: idSchema, displayName: z.string() });

@@ -47,6 +47,7 @@ export const createSongRequestSchema = z.object({
   title: settingsSchema.shape.title,
   visibility: visibilitySchema.default('private'),
   bpm: settingsSchema.shape.bpm.optional(),
+  swing: settingsSchema.shape.swing.optional(),
 });
 export type CreateSongRequest = z.input<typeof createSongRequestSchema>;
 
@@ -76,7 +77,8 @@ export const seenRequestSchema = z.object({ version: versionSchema });
 export const songFieldsRequestSchema = settingsSchema
   .pick({ title: true, bpm: true, swing: true })
   .extend({ visibility: visibilitySchema })
-  .partial();
+  .partial()
+  .strict();
 export type SongFieldsRequest = z.infer<typeof songFieldsRequestSchema>;
 
 const participantSchema = z.object({

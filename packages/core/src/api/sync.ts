@@ -11,20 +11,40 @@ import {
   songContentSchema,
 } from '../song/index.ts';
 import { remixCreditSchema, roleSchema, versionSchema, visibilitySchema } from './songs.ts';
+import { upToFirstFault } from './upToFirstFault.ts';
 
 export const MAX_EDITS_BODY_BYTES = 8 * 1024 * 1024;
 export const MAX_EDITS_PER_REQUEST = 10_000;
 /** A phone that is further behind loads the whole song. */
 export const MAX_EDITS_BEHIND = 500;
 const MAX_CLIENT_ID_LENGTH = 64;
+/** A sampler has the most, at 25. */
+const MAX_FIELDS_PER_CHANGE = 100;
 
-const clientIdSchema = z.string().min(1).max(MAX_CLIENT_ID_LENGTH).refine(isStorableText);
+const clientIdSchema = z
+  .string()
+  .min(1)
+  .max(MAX_CLIENT_ID_LENGTH)
+  .refine(isStorableText, 'Must be plain text');
 /** Counts from 1 for each user, client and song. Gaps are allowed. */
 const seqSchema = versionSchema.min(1);
 
+const sentFieldsSchema = z
+  .record(z.string(), z.unknown())
+  .refine((fields) => Object.keys(fields).length <= MAX_FIELDS_PER_CHANGE, 'Too many fields')
+  .pipe(changeSchema.shape.fields);
+
+const sentChangeSchema = changeSchema.extend({
+  fields: sentFieldsSchema.default({}),
+  expect: changeSchema.shape.expect
+    .unwrap()
+    .extend({ fields: sentFieldsSchema.optional() })
+    .optional(),
+});
+
 const editSchema = z.object({
   seq: seqSchema,
-  changes: z.array(changeSchema),
+  changes: upToFirstFault(z.array(sentChangeSchema)),
   /** An earlier `seq`. The server takes back what that edit really did, and ignores `changes`. */
   undoes: seqSchema.optional(),
 });
@@ -40,13 +60,10 @@ export type Refusal = z.infer<typeof refusalSchema>;
 /** `POST /songs/:id/edits` */
 export const editsRequestSchema = z.object({
   clientId: clientIdSchema,
-  edits: z
-    .array(editSchema)
-    .max(MAX_EDITS_PER_REQUEST)
-    .refine(
-      (edits) => edits.every(({ seq }, index) => seq >= (edits[index - 1]?.seq ?? 0)),
-      'Send edits in the order of their seq',
-    ),
+  edits: upToFirstFault(z.array(editSchema).max(MAX_EDITS_PER_REQUEST)).refine(
+    (edits) => edits.every(({ seq }, index) => seq >= (edits[index - 1]?.seq ?? 0)),
+    'Send edits in the order of their seq',
+  ),
 });
 export type EditsRequest = z.infer<typeof editsRequestSchema>;
 
@@ -71,10 +88,10 @@ export const writeReplySchema = z.object({
 export type WriteReply = z.infer<typeof writeReplySchema>;
 
 /** `PATCH /notes`: one change to one note. */
-export const noteRequestSchema = notePlaceSchema.extend({
+export const noteRequestSchema = z.strictObject({
   songId: idSchema,
-  op: changeSchema.shape.op,
-  fields: changeSchema.shape.fields.default({}),
+  ...notePlaceSchema.shape,
+  ...sentChangeSchema.pick({ op: true, fields: true }).shape,
 });
 
 export const editKindSchema = z.enum(['edit', 'undo', 'revert', 'restore']);
@@ -123,7 +140,7 @@ export type SongReply = z.infer<typeof songReplySchema>;
 
 /** `GET /songs/:id/edits`: catching up, and the poll of a phone that has no socket. */
 export const editsSinceQuerySchema = songQuerySchema.pick({ clientId: true }).extend({
-  since: z.coerce.number().pipe(versionSchema),
+  since: z.coerce.number().pipe(versionSchema).default(0),
 });
 
 export const editsSinceReplySchema = songStatusSchema.extend({

@@ -75,16 +75,34 @@ describe.for(['the same', 'another'])('a socket on %s server', (which) => {
   });
 });
 
-test('a loss of access that nobody announced is found by the next round of checks', async () => {
-  const song = await startSong(server);
-  const friend = await inviteFriend(server, song);
-  const { closeCode } = await openSocket(server, friend, song);
-  await server.database.asOwner
-    .deleteFrom('participants')
-    .where('userId', '=', friend.id)
-    .execute();
+describe('a removal that nobody announced', () => {
+  async function removeSilently(host: TestServer) {
+    const song = await startSong(server);
+    const friend = await inviteFriend(server, song);
+    const socket = await openSocket(host, friend, song);
+    await expect.poll(socket.online).toHaveLength(1);
 
-  await server.dependencies.live.accessWatch.checkAll();
+    await server.database.asOwner
+      .deleteFrom('participants')
+      .where('userId', '=', friend.id)
+      .execute();
+    return { song, ...socket };
+  }
 
-  expect(await closeCode).toBe(CLOSE_CODES.accessLost);
+  test('is found by the next round of checks', async () => {
+    const { closeCode } = await removeSilently(server);
+    const { accessWatch, rooms } = server.dependencies.live;
+
+    await accessWatch.confirm(rooms.members());
+
+    expect(await closeCode).toBe(CLOSE_CODES.accessLost);
+  });
+
+  test("is found before another server's edit is passed on", async () => {
+    const { song, closeCode, changeVersions } = await removeSilently(await server.startPeer());
+
+    await sendEdit(song.creator, song, createNote(kickAt(0)));
+
+    expect([await closeCode, changeVersions()]).toEqual([CLOSE_CODES.accessLost, []]);
+  });
 });

@@ -16,8 +16,8 @@ const TRY_AGAIN_LATER = 1013;
 export interface AccessWatch {
   /** If the database cannot say, the sockets are closed: their phones will reconnect. */
   check(members: Member[]): Promise<void>;
-  /** Covers announcements that were lost. It rejects if the database cannot say. */
-  checkAll(): Promise<void>;
+  /** For when no loss was announced: if the database cannot say, it rejects and closes nothing. */
+  confirm(members: Member[]): Promise<void>;
 }
 
 interface AccessWatchDependencies {
@@ -30,6 +30,7 @@ interface AccessWatchDependencies {
 }
 
 interface Access {
+  isSignedIn: boolean;
   standing: Standing | null;
   displayName: string | null;
 }
@@ -37,16 +38,15 @@ interface Access {
 export function createAccessWatch(dependencies: AccessWatchDependencies): AccessWatch {
   const { database, logger, sessions, accessChanges, rooms, presence } = dependencies;
 
-  async function closeThoseWithoutAccess(members: Member[]): Promise<void> {
+  async function confirm(members: Member[]): Promise<void> {
     if (members.length === 0) return;
 
-    const ended = new Set(await sessions.findEnded(members.map(({ sessionId }) => sessionId)));
     const accesses = await readAccess(database, members);
 
     members.forEach((member, index) => {
-      const { standing, displayName } = accesses[index] ?? {};
+      const { isSignedIn, standing, displayName } = accesses[index] ?? {};
 
-      if (ended.has(member.sessionId)) member.connection.close(CLOSE_CODES.signedOut);
+      if (!isSignedIn) member.connection.close(CLOSE_CODES.signedOut);
       else if (!standing) member.connection.close(CLOSE_CODES.songDeleted);
       else if (isLoss(member.standing, standing)) member.connection.close(CLOSE_CODES.accessLost);
       else keep(member, standing, displayName ?? '');
@@ -62,7 +62,7 @@ export function createAccessWatch(dependencies: AccessWatchDependencies): Access
 
   async function check(members: Member[]): Promise<void> {
     try {
-      await closeThoseWithoutAccess(members);
+      await confirm(members);
     } catch (error) {
       logger.warn({ err: error }, 'Could not check who may keep a socket open');
       for (const { connection } of members) connection.close(TRY_AGAIN_LATER);
@@ -85,7 +85,7 @@ export function createAccessWatch(dependencies: AccessWatchDependencies): Access
     for (const { connection } of members) connection.close(CLOSE_CODES.signedOut);
   });
 
-  return { check, checkAll: () => closeThoseWithoutAccess(rooms.members()) };
+  return { check, confirm };
 }
 
 function isLoss(before: Standing, now: Standing): boolean {
@@ -96,10 +96,13 @@ function isLoss(before: Standing, now: Standing): boolean {
 async function readAccess({ asOwner }: Database, members: Member[]): Promise<Access[]> {
   const songIds = members.map(({ songId }) => songId);
   const userIds = members.map(({ userId }) => userId);
+  const sessionIds = members.map(({ sessionId }) => sessionId);
 
   const { rows } = await sql<Access>`
-    select song_standing(song_id, user_id) as standing, display_name
-    from unnest(${songIds}::uuid[], ${userIds}::uuid[]) with ordinality as members (song_id, user_id)
+    select song_standing(song_id, user_id) as standing, display_name,
+      exists (select from sessions where sessions.id = session_id) as is_signed_in
+    from unnest(${songIds}::uuid[], ${userIds}::uuid[], ${sessionIds}::text[])
+      with ordinality as members (song_id, user_id, session_id)
     left join users on users.id = user_id
     order by ordinality
   `.execute(asOwner);

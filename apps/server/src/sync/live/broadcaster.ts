@@ -7,6 +7,7 @@ import type { Database } from '../../db/database.ts';
 import type { Logger } from '../../monitoring/logger.ts';
 import { countChanges } from '../countChanges.ts';
 import { readEditsBetween } from '../editLog.ts';
+import type { AccessWatch } from './accessWatch.ts';
 import { encode } from './connection.ts';
 import type { Room, Rooms } from './rooms.ts';
 
@@ -27,10 +28,11 @@ interface BroadcasterDependencies {
   bus: Bus;
   logger: Logger;
   rooms: Rooms;
+  accessWatch: AccessWatch;
 }
 
 export function createBroadcaster(dependencies: BroadcasterDependencies): Broadcaster {
-  const { database, bus, logger, rooms } = dependencies;
+  const { database, bus, logger, rooms, accessWatch } = dependencies;
   const newVersions = bus.channel('new-version', newVersionSchema);
   /** The rooms that are reading the log, with the version that each has to reach. */
   const targets = new Map<Room, number>();
@@ -42,8 +44,12 @@ export function createBroadcaster(dependencies: BroadcasterDependencies): Broadc
 
     try {
       for (let target = version; room.version < target; target = targets.get(room) ?? target) {
-        // As the owner, since it reads for a whole room, whose members' access is watched apart.
-        const edits = await readEditsBetween(database.asOwner, room.songId, room.version, target);
+        // Word of a removal on another process may come later than the edits made after it.
+        const [edits] = await Promise.all([
+          readEditsBetween(database.asOwner, room.songId, room.version, target),
+          accessWatch.confirm([...room.members]),
+        ]);
+
         if (edits) sendEdits(room, edits);
         else sendVersion(room, target);
       }

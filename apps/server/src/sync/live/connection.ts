@@ -10,7 +10,7 @@ const PING_INTERVAL_MS = 15_000;
 export interface Connection {
   /** Takes the result of `encode`, so that a message for many is encoded once. */
   send(encoded: string): void;
-  close(code: number): void;
+  close(code: number, reason?: string): void;
 }
 
 export function encode(message: ServerMessage): string {
@@ -53,8 +53,8 @@ export function createConnection(socket: WebSocket, tcp: Writable, onEnd: () => 
       socket.send(encoded);
     },
 
-    close(code) {
-      socket.close(code);
+    close(code, reason) {
+      socket.close(code, reason);
       end();
     },
   };

@@ -22,7 +22,7 @@ export interface Live {
   stop(): void;
 }
 
-export interface LiveDependencies {
+interface LiveDependencies {
   database: Database;
   bus: Bus;
   logger: Logger;
@@ -34,9 +34,9 @@ export interface LiveDependencies {
 export function createLive(dependencies: LiveDependencies): Live {
   const { bus, logger, metrics } = dependencies;
   const rooms = createRooms();
-  const broadcaster = createBroadcaster({ ...dependencies, rooms });
   const presence = createPresenceTracker(bus, rooms);
   const accessWatch = createAccessWatch({ ...dependencies, rooms, presence });
+  const broadcaster = createBroadcaster({ ...dependencies, rooms, accessWatch });
 
   function warn(error: unknown): void {
     logger.warn({ err: error }, 'Could not bring the open sockets up to date');
@@ -44,7 +44,7 @@ export function createLive(dependencies: LiveDependencies): Live {
 
   // A message between processes can be lost, so each kind has a round that makes up for it.
   const rounds = [
-    { everyMs: ACCESS_CHECK_MS, run: () => void accessWatch.checkAll().catch(warn) },
+    { everyMs: ACCESS_CHECK_MS, run: () => void accessWatch.confirm(rooms.members()).catch(warn) },
     { everyMs: HEARTBEAT_INTERVAL_MS, run: () => void broadcaster.catchUpAll().catch(warn) },
     { everyMs: PRESENCE_REFRESH_MS, run: presence.refresh },
   ];

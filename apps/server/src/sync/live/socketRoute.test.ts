@@ -100,3 +100,11 @@ test('a socket whose link has gone silent is dropped', async () => {
 
   await expect.poll(findRoom).toBeUndefined();
 });
+
+test("a plain request to the socket's address is told to upgrade", async () => {
+  const song = await startSong(server);
+
+  const reply = await song.creator.get(`/ws${song.path}`);
+
+  expect(reply.json().message).toContain('WebSocket');
+});

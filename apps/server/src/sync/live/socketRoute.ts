@@ -28,10 +28,11 @@ const CLOSE_TIMEOUT_MS = 2000;
 /** On one server process. A phone holds one for each song that it has open. */
 const MAX_SOCKETS_PER_USER = 50;
 const MESSAGE_RATE = { points: 200, perSeconds: 10 };
+const EXPECTED_MESSAGE = 'Send only {type: "presence", pattern, samplerId}.';
 
 type Admission = Omit<Member, 'id' | 'connection' | 'place'>;
 
-export interface SocketDependencies {
+interface SocketDependencies {
   settings: Settings;
   database: Database;
   rateLimits: RateLimits;
@@ -71,7 +72,7 @@ export async function registerSocketRoute(
 
   async function receive(member: Member, data: RawData): Promise<void> {
     const place = parsePlace(data);
-    if (!place) return member.connection.close(CLOSE_CODES.badMessage);
+    if (!place) return member.connection.close(CLOSE_CODES.badMessage, EXPECTED_MESSAGE);
 
     try {
       await messageLimit.consume(member.id);
@@ -90,21 +91,24 @@ export async function registerSocketRoute(
     errorHandler: (error, _socket, request) => request.log.info({ err: error }, 'A socket failed'),
   });
 
-  app.get(
-    '/ws/songs/:id',
-    {
-      websocket: true,
-      schema: { summary: "Follow a song's edits and who is online", params: songParamsSchema },
+  app.route({
+    method: 'GET',
+    url: '/ws/songs/:id',
+    schema: { summary: "Follow a song's edits and who is online", params: songParamsSchema },
 
-      async preHandler(request) {
-        const caller = callerOf(request);
-        if (rooms.socketCountOf(caller.userId) >= maxSockets) {
-          throw new ApiError(429, 'socket_limit', `At most ${maxSockets} sockets may be open.`);
-        }
-        admissions.set(request, await admit(database, request.params.id, caller));
-      },
+    async preHandler(request) {
+      const caller = callerOf(request);
+      if (rooms.socketCountOf(caller.userId) >= maxSockets) {
+        throw new ApiError(429, 'socket_limit', `At most ${maxSockets} sockets may be open.`);
+      }
+      admissions.set(request, await admit(database, request.params.id, caller));
     },
-    (socket, request) => {
+
+    handler() {
+      throw new ApiError(400, 'invalid_request', 'Open this address as a WebSocket.');
+    },
+
+    wsHandler(socket, request) {
       const admission = admissions.get(request);
       // Counted again, since sockets that are opened together all pass the first count.
       const isAdmitted = admission && rooms.socketCountOf(admission.userId) < maxSockets;
@@ -112,7 +116,7 @@ export async function registerSocketRoute(
       if (isAdmitted) join(socket, request, admission);
       else socket.close(CLOSE_CODES.overLimit);
     },
-  );
+  });
 }
 
 function admit(database: Database, songId: string, caller: Caller): Promise<Admission> {

@@ -25,6 +25,24 @@ test('a small request that would delete and bring back a track endlessly is refu
   expect(() => planWrite(state, sender, { kind: 'edit', edits })).toThrow(/too much at once/);
 });
 
+test('a small request that would try one large undo endlessly is refused', () => {
+  const undos = Array.from({ length: 1000 }, (_, index) => ({
+    seq: index + 2,
+    changes: [],
+    undoes: 1,
+  }));
+  const edits = [{ seq: 1, changes: [deleteSampler(KICK)] }, ...undos];
+
+  expect(() => planWrite(state, sender, { kind: 'edit', edits })).toThrow(/too much at once/);
+});
+
+test('the work of edits that are refused counts towards the limit too', () => {
+  const changes = [deleteSampler(KICK), deleteSampler('not an id')];
+  const edits = Array.from({ length: 1000 }, (_, index) => ({ seq: index + 1, changes }));
+
+  expect(() => planWrite(state, sender, { kind: 'edit', edits })).toThrow(/too much at once/);
+});
+
 test('an edit with more changes than any gesture is refused', () => {
   const changes = Array.from({ length: MAX_CHANGES_PER_EDIT + 1 }, () => createNote(kickAt(0)));
 

@@ -13,9 +13,10 @@ import { ApiError } from '../../http/ApiError.ts';
 import type { Standing } from '../../songs/access.ts';
 import type { SongState } from '../../songs/songCache.ts';
 import type { ClientProgress } from '../clientProgress.ts';
+import { countAttempts } from './countAttempts.ts';
 
 /** A few bytes can delete a full track, and a few more undo that. Restoring any song fits. */
-export const MAX_APPLIED_CHANGES = 120_000;
+export const MAX_CHANGES_PER_WRITE = 120_000;
 /** Besides those of the latest request, which are all kept. */
 const MAX_OLDER_REFUSALS = 20;
 
@@ -48,6 +49,7 @@ export interface Plan {
   ts: string;
   /** One for each edit that changes something. */
   logged: LoggedEdit[];
+  /** See `countAttempts`. */
   changeCount: number;
   /** Those of this write's edits, whether handled now or on an earlier try. */
   refused: Refusal[];
@@ -76,6 +78,10 @@ export function planWrite(before: SongState, sender: Sender, write: Write): Plan
     const kind = undoes ? 'undo' : write.kind;
     const inverse = undoes ? inverseOf(undoes) : undefined;
     const wanted = inverse?.changes ?? changes;
+
+    changeCount += countAttempts(song, wanted);
+    if (changeCount > MAX_CHANGES_PER_WRITE) throw tooMuchAtOnce();
+
     const result = kind === 'edit' ? applyEdit(song, wanted) : applyChanges(song, wanted);
     if (result.isErr()) {
       refusals.push({ seq, code: result.error });
@@ -87,9 +93,6 @@ export function planWrite(before: SongState, sender: Sender, write: Write): Plan
     if (inverse && !inverse.isWhole) codes.add('changed_since');
     for (const code of codes) refusals.push({ seq, code });
     if (applied.length === 0) continue;
-
-    changeCount += applied.length;
-    if (changeCount > MAX_APPLIED_CHANGES) throw tooMuchAtOnce();
 
     song = result.value.song;
     version += 1;

@@ -1,7 +1,7 @@
 import { ApiError } from '../../http/ApiError.ts';
 import type { RateLimits } from '../../http/rateLimits.ts';
 import { countChanges } from '../countChanges.ts';
-import { MAX_APPLIED_CHANGES, type Plan } from './planWrite.ts';
+import { MAX_CHANGES_PER_WRITE, type Plan } from './planWrite.ts';
 import type { WriteRequest } from './writeUnderLock.ts';
 
 /** A point is one edit, or a hundred changes. */
@@ -39,7 +39,7 @@ export function withWriteLimits(rateLimits: RateLimits, write: Writer): Writer {
       return plan;
     } catch (error) {
       const didTooMuch = error instanceof ApiError && error.code === 'too_large';
-      if (didTooMuch) chargeLater(userId, MAX_APPLIED_CHANGES);
+      if (didTooMuch) chargeLater(userId, MAX_CHANGES_PER_WRITE);
       throw error;
     }
   };

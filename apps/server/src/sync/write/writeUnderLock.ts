@@ -52,7 +52,7 @@ export async function writeUnderLock(
   const versionDueAtMs =
     plan.logged.length > 0 ? await saveAutomaticVersion(tx, state, userId, write.kind) : 0;
 
-  // A block or an accepted invitation does not take the song's lock.
+  // An operator's take-down does not wait for the song's lock.
   const isStored = await storePlan(tx, plan);
   if (!isStored) throw new ApiError(503, 'unavailable', 'Your access has just changed. Try again.');
 
