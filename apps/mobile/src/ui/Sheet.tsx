@@ -1,7 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,16 +18,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton.tsx';
 import { Text } from './Text.tsx';
 import { colors, radius, size, space } from './theme.ts';
+import { ToastHost } from './toast.tsx';
 
 const ENTER_MS = 160;
 
-interface Props {
+export interface SheetProps {
   title: string;
   subtitle?: string;
   /** Called by the close button, a tap outside, Android's back button and VoiceOver's escape. */
   onClose: () => void;
   /** Lets list rows, which bring their own margins, reach the edges. */
   flush?: boolean;
+  /** Hiding a sheet, unlike removing it, makes iOS call `onDismiss` once it has gone. */
+  visible?: boolean;
+  onDismiss?: () => void;
   children: ReactNode;
   testID?: string;
 }
@@ -29,15 +42,28 @@ export function Sheet({
   subtitle,
   onClose,
   flush = false,
+  visible = true,
+  onDismiss,
   children,
   testID,
-}: Props): ReactNode {
+}: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+
+  // A modal would stay above the screen that a toast or a link has opened.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   return (
     // No native animation: iOS presents nothing new while a modal is still sliding away.
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      visible={visible}
+      onDismiss={onDismiss}
+      onRequestClose={onClose}
+    >
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView>
         <Animated.View entering={FadeIn.duration(ENTER_MS)} style={StyleSheet.absoluteFill}>
@@ -83,6 +109,9 @@ export function Sheet({
             </ScrollView>
           </Animated.View>
         </KeyboardAvoidingView>
+
+        {/* That window also covers the app's toasts, and would take the taps on their actions. */}
+        {Platform.OS === 'android' && <ToastHost />}
       </GestureHandlerRootView>
     </Modal>
   );

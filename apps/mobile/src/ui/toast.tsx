@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
 
 import type { Action } from './action.ts';
@@ -38,8 +39,18 @@ export function ToastHost(): ReactNode {
     <Toaster
       theme="dark"
       position="top-center"
+      ToasterOverlayWrapper={Platform.OS === 'ios' ? AboveModals : undefined}
       toastOptions={{ style: styles.toast, titleStyle: styles.title }}
     />
+  );
+}
+
+/** The library's own overlay hides the whole app from VoiceOver for as long as a toast shows. */
+function AboveModals({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
   );
 }
 

@@ -6,6 +6,7 @@ import { Button } from '../Button.tsx';
 import { Sheet } from '../Sheet.tsx';
 import { Text } from '../Text.tsx';
 import { space } from '../theme.ts';
+import { useAnswer } from './useAnswer.ts';
 
 export interface Question {
   title: string;
@@ -25,21 +26,17 @@ export function ConfirmSheet({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-
-  function confirm(): void {
-    onClose();
-    requestAnimationFrame(() => question.onConfirm());
-  }
+  const { answer, sheetProps } = useAnswer(onClose);
 
   return (
-    <Sheet title={question.title} onClose={onClose}>
+    <Sheet title={question.title} {...sheetProps}>
       {question.message !== undefined && <Text color="quiet">{question.message}</Text>}
       <View style={styles.buttons}>
         <Button
           variant={question.destructive ? 'danger' : 'primary'}
           label={question.confirmLabel}
           testID="prompt-confirm"
-          onPress={confirm}
+          onPress={() => answer(question.onConfirm)}
         />
         <Button
           label={question.cancelLabel ?? t('cancel')}

@@ -6,6 +6,7 @@ import type { Action } from '../action.ts';
 import { ListRow } from '../ListRow.tsx';
 import { Sheet } from '../Sheet.tsx';
 import { colors, size } from '../theme.ts';
+import { useAnswer } from './useAnswer.ts';
 
 export interface MenuItem extends Action {
   icon?: LucideIcon;
@@ -23,14 +24,10 @@ export interface Menu {
 }
 
 export function MenuSheet({ menu, onClose }: { menu: Menu; onClose: () => void }): ReactNode {
-  function choose(item: MenuItem): void {
-    onClose();
-    // The menu must be gone first, or iOS dismisses along with it whatever the item presents.
-    requestAnimationFrame(() => item.onPress());
-  }
+  const { answer, sheetProps } = useAnswer(onClose);
 
   return (
-    <Sheet flush title={menu.title} subtitle={menu.subtitle} onClose={onClose}>
+    <Sheet flush title={menu.title} subtitle={menu.subtitle} {...sheetProps}>
       {menu.items.map((item, index) => (
         <ListRow
           key={index}
@@ -45,7 +42,7 @@ export function MenuSheet({ menu, onClose }: { menu: Menu; onClose: () => void }
           trailing={item.checked && <Check color={colors.accent} size={size.icon} />}
           disabled={item.disabled}
           testID={item.testID}
-          onPress={() => choose(item)}
+          onPress={() => answer(item.onPress)}
         />
       ))}
     </Sheet>
