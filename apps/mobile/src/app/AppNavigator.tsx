@@ -4,6 +4,7 @@ import {
   type Theme,
   useNavigationContainerRef,
 } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { EnterCodeScreen } from '../features/sign-in/EnterCodeScreen.tsx';
@@ -26,6 +27,12 @@ const THEME: Theme = {
   },
 };
 
+const SCREEN: NativeStackNavigationOptions = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, which would take a slider's drag. The edge still does.
+  fullScreenGestureEnabled: false,
+};
+
 interface Props {
   canOpenSongs?: boolean;
   /** Components that draw nothing, and may navigate. */
@@ -42,7 +49,7 @@ export function AppNavigator({ canOpenSongs = false, effects, children }: Props)
 
   return (
     <NavigationContainer ref={navigation} theme={THEME} onReady={() => setIsReady(true)}>
-      <Stack.Navigator screenLayout={withPrompts} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={withPrompts} screenOptions={SCREEN}>
         {children}
         {/* These also confirm the address of someone who is signed in. */}
         <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
