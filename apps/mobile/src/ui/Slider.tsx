@@ -5,13 +5,13 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { nearestStopIndex, type Stops } from './sliderStops.ts';
 import { colors, radius, size } from './theme.ts';
+import { useAdjustActions } from './useAdjustActions.ts';
 
 const THUMB_SIZE = 22;
 const TRACK_HEIGHT = 6;
 /** A drag this far sideways moves the thumb, unless it has gone further up or down to scroll. */
 const SLIDE_POINTS = 4;
 const SCROLL_POINTS = 12;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface SliderProps {
   /** What a screen reader says. */
@@ -44,6 +44,7 @@ export function Slider({
   onCommit,
   testID = label,
 }: SliderProps): ReactNode {
+  const adjustActions = useAdjustActions(label);
   const [width, setWidth] = useState(0);
   const lastIndex = stops.length - 1;
   const index = nearestStopIndex(stops, value);
@@ -88,7 +89,7 @@ export function Slider({
         accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
-        accessibilityActions={ADJUST_ACTIONS}
+        accessibilityActions={adjustActions}
         onAccessibilityAction={nudge}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         testID={testID}

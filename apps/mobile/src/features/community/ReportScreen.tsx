@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/useAccount.ts';
 import { sendReport } from '../../api/community.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
+import { AlertText } from '../../ui/AlertText.tsx';
 import { useAppForm } from '../../ui/form/useAppForm.ts';
 import { useCloseWhenSaved } from '../../ui/form/useCloseWhenSaved.ts';
 import { useLastFailure } from '../../ui/form/useLastFailure.ts';
@@ -63,9 +64,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactNode {
             <>
               <ReasonList value={state.value} onChange={handleChange} />
               {!state.meta.isValid && (
-                <Text role="alert" aria-live="polite" variant="detail" color="danger">
-                  {t('report.reasonMissing')}
-                </Text>
+                <AlertText color="danger">{t('report.reasonMissing')}</AlertText>
               )}
             </>
           )}

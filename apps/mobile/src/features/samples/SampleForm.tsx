@@ -45,67 +45,73 @@ export function SampleForm({ details, heading, status, submitLabel, onSubmit }: 
 
   return (
     <>
-      {/* What is being sent must stay what is shown. */}
-      <ScrollBody aria-hidden={isSubmitting} style={isSubmitting && styles.locked}>
-        {heading}
-        <form.AppField name="name" validators={{ onChange: sampleDetailsSchema.shape.name }}>
-          {(field) => (
-            <field.TextField
-              label={t('form.name')}
-              invalidText={t('form.nameInvalid', { max: MAX_SAMPLE_NAME_LENGTH })}
-              autoCapitalize="words"
-              editable={!isSubmitting}
-              maxLength={MAX_SAMPLE_NAME_LENGTH}
-              returnKeyType="done"
-            />
-          )}
-        </form.AppField>
-
-        <RowGroup>
-          <form.Field name="category">
-            {({ state, handleChange }) => (
-              <CategoryRow value={state.value} onChange={handleChange} />
-            )}
-          </form.Field>
-
-          <form.Field name="basePitch">
-            {({ state, handleChange }) => (
-              <>
-                <SwitchRow
-                  label={t('form.pitched')}
-                  detail={t('form.pitchedDetail')}
-                  value={state.value !== null}
-                  onChange={(isPitched) =>
-                    handleChange(isPitched ? (details.basePitch ?? MIDDLE_C) : null)
-                  }
-                />
-                {state.value !== null && (
-                  <View style={styles.pitch}>
-                    <SliderField
-                      label={t('form.pitch')}
-                      value={state.value}
-                      range={RANGES.pitch}
-                      format={pitchName}
-                      onChange={handleChange}
-                    />
-                  </View>
-                )}
-              </>
-            )}
-          </form.Field>
-
-          <form.Field name="shared">
-            {({ state, handleChange }) => (
-              <SwitchRow
-                label={t('menu.share')}
-                detail={t('form.sharedDetail')}
-                value={state.value}
-                onChange={handleChange}
+      {/* What is being sent must stay what is shown. A scroll view ignores `aria-hidden`. */}
+      <View
+        aria-hidden={isSubmitting}
+        collapsable={false}
+        style={[styles.fields, isSubmitting && styles.locked]}
+      >
+        <ScrollBody>
+          {heading}
+          <form.AppField name="name" validators={{ onChange: sampleDetailsSchema.shape.name }}>
+            {(field) => (
+              <field.TextField
+                label={t('form.name')}
+                invalidText={t('form.nameInvalid', { max: MAX_SAMPLE_NAME_LENGTH })}
+                autoCapitalize="words"
+                editable={!isSubmitting}
+                maxLength={MAX_SAMPLE_NAME_LENGTH}
+                returnKeyType="done"
               />
             )}
-          </form.Field>
-        </RowGroup>
-      </ScrollBody>
+          </form.AppField>
+
+          <RowGroup>
+            <form.Field name="category">
+              {({ state, handleChange }) => (
+                <CategoryRow value={state.value} onChange={handleChange} />
+              )}
+            </form.Field>
+
+            <form.Field name="basePitch">
+              {({ state, handleChange }) => (
+                <>
+                  <SwitchRow
+                    label={t('form.pitched')}
+                    detail={t('form.pitchedDetail')}
+                    value={state.value !== null}
+                    onChange={(isPitched) =>
+                      handleChange(isPitched ? (details.basePitch ?? MIDDLE_C) : null)
+                    }
+                  />
+                  {state.value !== null && (
+                    <View style={styles.pitch}>
+                      <SliderField
+                        label={t('form.pitch')}
+                        value={state.value}
+                        range={RANGES.pitch}
+                        format={pitchName}
+                        onChange={handleChange}
+                      />
+                    </View>
+                  )}
+                </>
+              )}
+            </form.Field>
+
+            <form.Field name="shared">
+              {({ state, handleChange }) => (
+                <SwitchRow
+                  label={t('menu.share')}
+                  detail={t('form.sharedDetail')}
+                  value={state.value}
+                  onChange={handleChange}
+                />
+              )}
+            </form.Field>
+          </RowGroup>
+        </ScrollBody>
+      </View>
 
       <View style={styles.footer}>
         {status}
@@ -118,6 +124,7 @@ export function SampleForm({ details, heading, status, submitLabel, onSubmit }: 
 }
 
 const styles = StyleSheet.create({
+  fields: { flex: 1 },
   locked: { opacity: opacity.disabled, pointerEvents: 'none' },
   pitch: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },

@@ -3,6 +3,7 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { useServices } from '../../services/useServices.ts';
 import { Banner } from '../../ui/Banner.tsx';
@@ -27,11 +28,13 @@ export function UploadSampleScreen(): ReactNode {
   const used = useMySamples().data?.length;
   const [{ wav, refusal }, setChoice] = useState<Choice>({});
 
+  function refuse(cause: FileRefusal): void {
+    setChoice({ refusal: cause });
+    AccessibilityInfo.announceForAccessibility(describeRefusal(t, cause).title);
+  }
+
   function chooseFile(): void {
-    void pickWav(pickFile).match(
-      (picked) => picked && setChoice({ wav: picked }),
-      (cause) => setChoice({ refusal: cause }),
-    );
+    void pickWav(pickFile).match((picked) => picked && setChoice({ wav: picked }), refuse);
   }
 
   const prompt = refusal
@@ -48,7 +51,7 @@ export function UploadSampleScreen(): ReactNode {
       {wav ? (
         <UploadForm key={wav.fileKey} wav={wav} onChooseAnother={chooseFile} />
       ) : (
-        <ScrollBody aria-live="polite">
+        <ScrollBody>
           {used === MAX_SAMPLES_PER_USER && <Banner tone="warning" message={t('upload.full')} />}
           <EmptyState
             {...prompt}
