@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../../account/useAccount.ts';
+import { usePersonName } from '../../../i18n/usePersonName.ts';
 import { reasonText } from '../../../studio/noticeText.ts';
 import type { Conflict } from '../../../sync/types.ts';
 import { Button } from '../../../ui/Button.tsx';
@@ -11,7 +12,6 @@ import { space } from '../../../ui/theme.ts';
 import { joinFacts } from '../joinFacts.ts';
 import { describeEdit } from '../sentences/describeEdit.ts';
 import type { Wording } from '../sentences/wording.ts';
-import { useAuthorName } from '../useAuthorName.ts';
 import type { Rewrite } from '../useRewrite.ts';
 import { NewsCard } from './NewsCard.tsx';
 
@@ -28,7 +28,7 @@ interface Props {
 export function Conflicts({ conflicts, wording, rewrite, onDismiss }: Props): ReactNode {
   const { t } = useTranslation('activity');
   const { t: tSync } = useTranslation('sync');
-  const myName = useAuthorName()(useAccount().user);
+  const myName = usePersonName()(useAccount().user);
 
   // Overwrites come first, since something can still be done about them.
   const shown = (['overwrote', 'dropped'] as const)

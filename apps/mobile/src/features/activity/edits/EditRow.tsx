@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { usePersonName } from '../../../i18n/usePersonName.ts';
 import { Avatar } from '../../../ui/Avatar.tsx';
 import { Dot } from '../../../ui/Dot.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
@@ -16,7 +17,6 @@ import { Text } from '../../../ui/Text.tsx';
 import { trackColor } from '../../../ui/theme.ts';
 import { joinFacts } from '../joinFacts.ts';
 import type { DescribedEntry } from '../sentences/describeActivity.ts';
-import { useAuthorName } from '../useAuthorName.ts';
 import type { Rewrite } from '../useRewrite.ts';
 
 interface Props {
@@ -32,7 +32,7 @@ export function EditRow({ songId, entry, timeAgo, revert }: Props): ReactNode {
   const { t } = useTranslation('activity');
   const navigation = useNavigation();
   const { openMenu } = usePrompts();
-  const name = useAuthorName()(user);
+  const name = usePersonName()(user);
   const sentence = `${name} ${phrase}`;
   const subtitle = joinFacts([...facts, timeAgo]);
 

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../../account/useAccount.ts';
+import { usePersonName } from '../../../i18n/usePersonName.ts';
 import type { Absence, OpenSong } from '../../../sync/types.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { Chip } from '../../../ui/Chip.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { space } from '../../../ui/theme.ts';
 import { describeAbsence } from '../sentences/describeAbsence.ts';
-import { useAuthorName } from '../useAuthorName.ts';
 import { NewsCard } from './NewsCard.tsx';
 import { useBeforeAndNow, type Side } from './useBeforeAndNow.ts';
 
@@ -27,7 +27,7 @@ interface Props {
 export function SinceYouLeft({ openSong, absence, entries }: Props): ReactNode {
   const { t } = useTranslation(['activity', 'music']);
   const { user } = useAccount();
-  const authorName = useAuthorName();
+  const authorName = usePersonName();
   const { heardSide, heardPattern, hear, loop } = useBeforeAndNow(openSong, absence);
   const patterns = [...absence.changed.patterns];
 

@@ -1,12 +1,12 @@
 import type { SavedVersion } from '@stepjam/core/api/history';
 import { useTranslation } from 'react-i18next';
 
+import { usePersonName } from '../../../i18n/usePersonName.ts';
 import { joinFacts } from '../joinFacts.ts';
-import { useAuthorName } from '../useAuthorName.ts';
 
 export function useVersionText(version: SavedVersion): { title: string; facts: string } {
   const { t, i18n } = useTranslation('activity');
-  const name = useAuthorName()(version.user);
+  const name = usePersonName()(version.user);
 
   const automaticTitle = t(
     version.reason === 'before_restore' ? 'versions.beforeRestore' : 'versions.beforeEdits',
