@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-const fieldsSchema = z.record(z.string(), z.union([z.number(), z.string(), z.boolean(), z.null()]));
+const valueSchema = z.union(
+  [z.number(), z.string(), z.boolean(), z.null()],
+  'Must be a number, text, a boolean or null',
+);
+const fieldsSchema = z.record(z.string(), valueSchema);
 
 /** The shape of a change. What its fields may hold is for `applyChange` to say. */
 export const changeSchema = z.object({

@@ -46,7 +46,12 @@ export const patternNumberSchema = integerIn({ min: 1, max: PATTERN_NUMBERS.leng
 const fraction = numberIn(RANGES.fraction);
 
 export const settingsSchema = z.object({
-  title: z.string().trim().min(1).max(MAX_TITLE_LENGTH).refine(isStorableText),
+  title: z
+    .string()
+    .trim()
+    .min(1)
+    .max(MAX_TITLE_LENGTH)
+    .refine(isStorableText, 'Must be plain text'),
   bpm: clampedInteger(RANGES.bpm),
   swing: clampedInteger(RANGES.swing),
   masterVolume: fraction,

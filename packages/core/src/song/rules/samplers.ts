@@ -4,7 +4,7 @@ import { DEFAULT_SAMPLER } from '../defaults.ts';
 import { MAX_SAMPLERS_PER_KIND, PATTERN_NUMBERS } from '../limits.ts';
 import { setSlotMute } from '../makeChange.ts';
 import { idSchema, samplerFieldsSchema, samplerSchema, type Sampler } from '../schemas.ts';
-import { orderedSlots, samplersOfKind, trackOf } from '../song.ts';
+import { samplersOfKind, trackOf } from '../song.ts';
 import { withEntry, withoutEntry, type Draft } from './draft.ts';
 import { isAsExpected, recordCreate, recordDelete, updateFields } from './fields.ts';
 import { removeNote } from './notes.ts';
@@ -69,13 +69,14 @@ function changeSampler(draft: Draft, sampler: Sampler, change: Change): ChangeOu
 function removeSampler(draft: Draft, sampler: Sampler, { expect }: Change): ChangeOutcome {
   const { id, ...fields } = sampler;
   const tracks = PATTERN_NUMBERS.map((pattern) => trackOf(draft.song, { pattern, samplerId: id }));
-  const notes = tracks.flatMap(orderedNotes);
-  if (!isAsExpected(fields, expect) || (expect?.empty && notes.length > 0)) return 'changed_since';
+  const hasNotes = tracks.some((track) => track.size > 0);
+  if (!isAsExpected(fields, expect) || (expect?.empty && hasNotes)) return 'changed_since';
 
-  for (const note of notes) removeNote(draft, note);
-  for (const slot of orderedSlots(draft.song)) {
-    applySlotChange(draft, setSlotMute(slot.id, id, false));
-  }
+  const mutingSlots = [...draft.song.slots.values()].filter((slot) =>
+    slot.mutedSamplerIds.includes(id),
+  );
+  for (const note of tracks.flatMap(orderedNotes)) removeNote(draft, note);
+  for (const slot of mutingSlots) applySlotChange(draft, setSlotMute(slot.id, id, false));
 
   draft.replace({ samplers: withoutEntry(draft.song.samplers, id) });
   recordDelete(draft, targetOf(id), fields);
