@@ -5,6 +5,7 @@ import type { ComponentChildren, VNode } from 'preact';
 
 // Inlined, so that a page is one request.
 const STYLES = readFileSync(new URL('./page.css', import.meta.url), 'utf8');
+const LOGO = readFileSync(new URL('./logo.svg', import.meta.url), 'utf8');
 
 interface PageProps {
   language: Language;
@@ -25,28 +26,17 @@ export function Page({ language, title, head, children }: PageProps): VNode {
         <title>{`${title} · Stepjam`}</title>
         <meta property="og:site_name" content="Stepjam" />
         <meta property="og:title" content={title} />
-        <link rel="icon" href="data:," />
+        <link rel="icon" href={`data:image/svg+xml;base64,${btoa(LOGO)}`} />
         <style dangerouslySetInnerHTML={{ __html: STYLES }} />
         {head}
       </head>
       <body>
         <header>
-          <Logo />
+          <span class="logo" aria-hidden="true" dangerouslySetInnerHTML={{ __html: LOGO }} />
           Stepjam
         </header>
         <main>{children}</main>
       </body>
     </html>
-  );
-}
-
-function Logo(): VNode {
-  return (
-    <svg width="26" height="26" viewBox="0 0 26 26" aria-hidden="true">
-      <rect width="12" height="12" rx="3" fill="var(--accent)" />
-      <rect x="14" width="12" height="12" rx="3" fill="var(--line)" />
-      <rect y="14" width="12" height="12" rx="3" fill="var(--line)" />
-      <rect x="14" y="14" width="12" height="12" rx="3" fill="var(--accent)" />
-    </svg>
   );
 }

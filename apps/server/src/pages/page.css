@@ -39,6 +39,11 @@ header {
   font-weight: 700;
 }
 
+.logo {
+  display: grid;
+  width: 28px;
+}
+
 main,
 form {
   display: grid;
