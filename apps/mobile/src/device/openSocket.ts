@@ -8,5 +8,13 @@ export function openSocket({ url, token, onOpen, onMessage, onClose }: SocketReq
   // React Native follows every error with a close.
   socket.onclose = onClose;
 
-  return socket;
+  return {
+    send: (text) => socket.send(text),
+
+    close() {
+      socket.close();
+      // Android ignores a close while it connects, which would leave this person in the song.
+      socket.onopen = () => socket.close();
+    },
+  };
 }
