@@ -3,7 +3,7 @@ import { MP3_FILE } from '@stepjam/core/test/refusedWavs';
 import { plainWav, toneFormat } from '@stepjam/core/test/wavParts';
 import { expect, it, onTestFinished, vi } from 'vitest';
 
-import { signUp, useStack } from '../../test/sync/server.ts';
+import { signUp, stackForFile } from '../../test/sync/server.ts';
 import { createHttp, type Fetch } from './http.ts';
 import { orThrow } from './orThrow.ts';
 import { fileOfBytes, upload } from './upload.ts';
@@ -11,7 +11,7 @@ import { fileOfBytes, upload } from './upload.ts';
 /** Four chunks exactly. */
 const WAV = plainWav({ ...toneFormat(44_100, 16, 1), frameCount: (1024 * 1024 - 44) / 2 });
 
-const stack = useStack();
+const stack = stackForFile();
 
 async function beginSample(serverUrl = stack().url, bytes: Uint8Array = WAV) {
   const { http, token } = await signUp(serverUrl, 'uploader');
