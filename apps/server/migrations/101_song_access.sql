@@ -77,9 +77,10 @@ grant update (
   version, revision, thumbnail, last_editor_id, version_before_last_editor, updated_at, deleted_at
 ) on songs to stepjam_user;
 
--- The last line alone would do. The first two spare a look-up for each row of a list, and each edit.
+-- The last line alone would do. The others spare a look-up for each row of a list, and each edit.
 create policy readers on songs for select using (
-  (visibility = 'public' and deleted_at is null and current_user_id() is not null)
+  (owner_id = current_user_id() and deleted_at is null)
+  or (visibility = 'public' and deleted_at is null and current_user_id() is not null)
   or id = readable_song()
   or can_read_song(id)
 );
@@ -111,6 +112,15 @@ create policy joining on participants for insert with check (
 create policy own_row on participants for update using (user_id = current_user_id());
 create policy leaving_or_removing on participants for delete
 using (role = 'editor' and (user_id = current_user_id() or is_song_creator(song_id)));
+
+-- Of each song that the caller takes part in. The policy would check the song again for each person.
+create function participant_counts() returns table (song_id uuid, participant_count integer)
+language sql stable security definer set search_path = public, pg_temp
+begin atomic
+  select mine.song_id, (select count(*) from participants where song_id = mine.song_id)
+  from participants as mine
+  where user_id = current_user_id();
+end;
 
 alter table removals enable row level security;
 grant select, insert, update (removed_at), delete on removals to stepjam_user;

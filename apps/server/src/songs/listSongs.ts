@@ -4,9 +4,7 @@ import { sql } from 'kysely';
 import type { Tx } from '../db/database.ts';
 
 export async function listSongs(tx: Tx, userId: string): Promise<SongSummary[]> {
-  const participantCount = sql<number>`(
-    select count(*)::integer from participants where song_id = songs.id
-  )`;
+  const counts = sql<{ songId: string; participantCount: number }>`participant_counts()`;
   const hasUnseenEdits = sql<boolean>`
     mine.seen_version
       < case when last_editor_id = mine.user_id then version_before_last_editor else version end
@@ -15,8 +13,9 @@ export async function listSongs(tx: Tx, userId: string): Promise<SongSummary[]> 
   const songs = await tx
     .selectFrom('participants as mine')
     .innerJoin('songs', 'songs.id', 'mine.songId')
+    .innerJoin(counts.as('counts'), 'counts.songId', 'mine.songId')
     .select(['id', 'title', 'visibility', 'bpm', 'role', 'thumbnail', 'version', 'updatedAt'])
-    .select([participantCount.as('participantCount'), hasUnseenEdits.as('hasUnseenEdits')])
+    .select(['participantCount', hasUnseenEdits.as('hasUnseenEdits')])
     .where('mine.userId', '=', userId)
     .orderBy('updatedAt', 'desc')
     .$narrowType<{ thumbnail: Thumbnail }>()
