@@ -13,6 +13,8 @@ create table song_versions (
   note_count integer not null,
   thumbnail jsonb not null,
   content bytea not null,
+  -- How many it has outlasted: 1 after that of its day, 2 after that of its month.
+  thinnings smallint not null default 0,
   created_at timestamptz not null default clock_timestamp()
 );
 
@@ -21,6 +23,7 @@ alter table song_versions alter content set storage external;
 
 create index on song_versions (song_id, created_at, id);
 create index on song_versions (user_id, song_id, created_at);
+create index on song_versions (thinnings, created_at) where reason <> 'named' and thinnings < 2;
 
 alter table song_versions enable row level security;
 grant select, insert, delete on song_versions to stepjam_user;

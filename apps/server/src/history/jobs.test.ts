@@ -88,3 +88,18 @@ test('a named version is never thinned', async () => {
 
   expect(await versionNumbersOf(song)).toEqual([5, 1, 0]);
 });
+
+test('the versions that outlasted their days are thinned again with their month', async () => {
+  const song = await songVisitedByStrangers();
+  await server.database.asOwner
+    .updateTable('songVersions')
+    .set({ createdAt: sql`now() - make_interval(days => 40 - version)` })
+    .where('songId', '=', song.id)
+    .execute();
+  await thinVersions(server.database);
+  await age('songVersions', song, 400);
+
+  await thinVersions(server.database);
+
+  expect(await versionNumbersOf(song)).toEqual([1, 0]);
+});
