@@ -27,21 +27,29 @@ grant select, insert on sample_drafts to stepjam_user;
 create policy senders on sample_drafts
 using (exists (select from uploads where uploads.id = sample_drafts.id));
 
--- The only way into song_samples. Of the samples wanted, it returns those that the song may use:
--- shared ones, the editor's own, and those that it had already.
-create function attach_samples(song uuid, wanted uuid[]) returns setof uuid
+-- Of the samples wanted, those that the caller may use in a song: shared ones, their own, and those
+-- that it had already. The lock keeps them from being deleted before they are attached.
+create function usable_samples(song uuid, wanted uuid[]) returns setof uuid
+language sql security definer set search_path = public, pg_temp
+begin atomic
+  select id from samples
+  where id = any(wanted)
+    and can_edit_song(song)
+    and (
+      (shared and deleted_at is null)
+      or owner_id = current_user_id()
+      or exists (select from song_samples where song_id = song and sample_id = id)
+    )
+  for key share;
+end;
+
+-- The only way into song_samples.
+create function attach_samples(song uuid, wanted uuid[]) returns void
 language sql security definer set search_path = public, pg_temp
 begin atomic
   insert into song_samples (song_id, sample_id)
-  select song, id from samples
-  where id = any(wanted)
-    and ((shared and deleted_at is null) or owner_id = current_user_id())
-    and can_edit_song(song)
-  for key share
+  select song, usable_samples(song, wanted)
   on conflict do nothing;
-
-  select sample_id from song_samples
-  where song_id = song and sample_id = any(wanted) and can_edit_song(song);
 end;
 
 -- Deletes one of the caller's samples, or only hides it if a song uses it, whoever's that song is.

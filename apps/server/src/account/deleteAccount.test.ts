@@ -1,9 +1,11 @@
 import { CLOSE_CODES } from '@stepjam/core/api/socket';
+import { createNote } from '@stepjam/core/song';
+import { kickAt } from '@stepjam/core/test/songs';
 import { expect, test } from 'vitest';
 
-import { addTrack, publishExport, uploadSample } from '../../test/media.ts';
+import { addTrack, publishExport, uploadExport, uploadSample } from '../../test/media.ts';
 import { openSocket } from '../../test/socket.ts';
-import { getContent, inviteFriend, startSong } from '../../test/songs.ts';
+import { getContent, inviteFriend, sendEdit, startSong } from '../../test/songs.ts';
 import { signIn } from '../../test/testClient.ts';
 import { useTestServer } from '../../test/testServer.ts';
 
@@ -63,6 +65,26 @@ test('the new creator sees none of the addresses that the old one invited', asyn
 
   expect((await friend.get(`${song.path}/invitations`)).json()).toEqual({ invitations: [] });
 });
+
+test.for([
+  { route: 'activity', left: { edits: [{ version: 3 }] } },
+  { route: 'versions', left: { versions: [{ version: 2 }] } },
+  { route: 'exports', left: { exports: [] } },
+])(
+  "an heir who was never invited gets no $route of the song's private time",
+  async ({ route, left }) => {
+    const { song, creator, friend } = await coWrite();
+    await uploadExport(friend, song.id);
+    await friend.delete(`${song.path}/participants/${friend.id}`);
+    await creator.put(`${song.path}/fields`, { visibility: 'public' });
+    const stranger = await server.signUp('stranger');
+    await sendEdit(stranger, song, createNote(kickAt(0)));
+
+    await creator.delete('/me');
+
+    expect((await stranger.get(`${song.path}/${route}`)).json()).toMatchObject(left);
+  },
+);
 
 test('edits stay in Activity without a name', async () => {
   const { song, creator, friend } = await coWrite();

@@ -39,3 +39,9 @@ test("a new name shows in an open song's presence", async () => {
 
   await expect.poll(socket.online).toMatchObject([{ displayName: 'A' }]);
 });
+
+test('no cache may keep a reply', async () => {
+  const creator = await server.signUp('creator');
+
+  expect((await creator.get('/me')).headers['cache-control']).toBe('no-store');
+});

@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { z } from 'zod';
 
 import type { Bus } from '../db/bus.ts';
@@ -12,8 +11,6 @@ const FORGET_EVERY_MS = 10_000;
 /** Who is signed in, remembered briefly so that a run of requests costs one query. */
 export interface Sessions {
   findCaller(token: string): Promise<Caller | null>;
-  /** Those of the given sessions that no longer exist. */
-  findEnded(sessionIds: string[]): Promise<string[]>;
   /** Tells every server process, once the deletion of these sessions is committed. */
   announceEnded(sessionIds: string[]): Promise<void>;
   onEnded(listener: (sessionId: string) => void): void;
@@ -60,15 +57,6 @@ export function createSessions({ asOwner }: Database, bus: Bus): Sessions {
       const caller = callers.get(sessionId) ?? lookUp(sessionId);
       callers.set(sessionId, caller);
       return caller;
-    },
-
-    async findEnded(sessionIds) {
-      const { rows } = await sql<{ id: string }>`
-        select id from unnest(${sessionIds}::text[]) as asked (id)
-        where not exists (select from sessions where sessions.id = asked.id)
-      `.execute(asOwner);
-
-      return rows.map(({ id }) => id);
     },
 
     async announceEnded(sessionIds) {

@@ -1,9 +1,9 @@
 import { MAX_BLOCKS_PER_USER } from '@stepjam/core/api/community';
 import type { Person } from '@stepjam/core/api/songs';
-import { sql } from 'kysely';
 
 import type { Tx } from '../db/database.ts';
 import { ApiError } from '../http/ApiError.ts';
+import { takeSongLocksOf } from '../songs/locks.ts';
 
 export function listBlocked(tx: Tx, blockerId: string): Promise<Person[]> {
   return tx
@@ -17,8 +17,9 @@ export function listBlocked(tx: Tx, blockerId: string): Promise<Person[]> {
 
 /** Also takes the person out of every song of the blocker's. The block then keeps them out. */
 export async function block(tx: Tx, blockerId: string, blockedId: string): Promise<void> {
-  if (blockerId === blockedId)
+  if (blockerId === blockedId) {
     throw new ApiError(400, 'invalid_request', 'You cannot block yourself.');
+  }
 
   const person = await tx
     .selectFrom('users')
@@ -27,18 +28,16 @@ export async function block(tx: Tx, blockerId: string, blockedId: string): Promi
     .executeTakeFirst();
   if (!person) throw new ApiError(404, 'not_found', 'There is no such person.');
 
+  // Otherwise a first edit or an acceptance that is under way would add them again.
+  await takeSongLocksOf(tx, blockerId);
+
+  // Blocking again renews the date, which voids the invitations made in between.
+  await unblock(tx, blockerId, blockedId);
+
   const blocked = await listBlocked(tx, blockerId);
   if (blocked.length >= MAX_BLOCKS_PER_USER) {
     throw new ApiError(409, 'block_limit', `You can block at most ${MAX_BLOCKS_PER_USER} people.`);
   }
-
-  // Otherwise a first edit that is under way would add them again.
-  const ownSongs = tx.selectFrom('songs').where('ownerId', '=', blockerId);
-  await ownSongs
-    .select(sql`pg_advisory_xact_lock(song_lock_key(id))`.as('lock'))
-    .where('visibility', '=', 'public')
-    .orderBy('id')
-    .execute();
 
   await tx
     .insertInto('blocks')
@@ -48,7 +47,7 @@ export async function block(tx: Tx, blockerId: string, blockedId: string): Promi
   await tx
     .deleteFrom('participants')
     .where('userId', '=', blockedId)
-    .where('songId', 'in', ownSongs.select('id'))
+    .where('songId', 'in', tx.selectFrom('songs').select('id').where('ownerId', '=', blockerId))
     .execute();
 }
 

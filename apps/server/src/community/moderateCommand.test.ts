@@ -52,6 +52,14 @@ describe('reports', () => {
     expect(lines).toEqual(expect.arrayContaining(places));
   });
 
+  it('show a title with line breaks and escapes as one line of text', async () => {
+    const song = await startSong(server, 'public');
+    await song.creator.put(`${song.path}/fields`, { title: 'Night\nbus\x1b[2J' });
+    await report('song', song.id);
+
+    expect(await run('list')).toContain('"Night bus [2J"');
+  });
+
   it('count once for each reporter, with their latest comment', async () => {
     const song = await startSong(server, 'public');
     await report('song', song.id, 'An advert');

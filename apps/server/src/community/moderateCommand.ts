@@ -45,14 +45,22 @@ export async function moderate(
 
   if (action === 'dismiss') {
     await dismissReports(database.asOwner, id);
-    return { succeeded: true, output: `Dismissed the reports on the ${kind} "${target.name}".` };
+    return {
+      succeeded: true,
+      output: `Dismissed the reports on the ${kind} ${quote(target.name)}.`,
+    };
   }
 
   await takeDown(dependencies, target);
-  return { succeeded: true, output: `Took down the ${kind} "${target.name}".` };
+  return { succeeded: true, output: `Took down the ${kind} ${quote(target.name)}.` };
 }
 
 function describeCase({ kind, id, name, ownerId, place, reports }: Case): string {
   const owner = ownerId ? ` by person ${ownerId}` : '';
-  return [`${kind} ${id}`, `"${name}"${owner}`, place, ...reports].join('\n  ');
+  return [`${kind} ${id}`, quote(name) + owner, place, ...reports].join('\n  ');
+}
+
+/** A title may hold line breaks and a terminal's escapes, which could pass for another report. */
+function quote(name: string): string {
+  return `"${name.replace(/\p{Cc}/gu, ' ')}"`;
 }

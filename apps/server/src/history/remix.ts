@@ -4,7 +4,7 @@ import type { RemixRequest } from '@stepjam/core/api/history';
 import { emptySong, fromContent, toContent, type SongContent } from '@stepjam/core/song';
 
 import type { Tx } from '../db/database.ts';
-import { attachSamples } from '../samples/attachSamples.ts';
+import { attachSamples, findUsableSamples } from '../samples/attachSamples.ts';
 import { lockSong } from '../songs/access.ts';
 import { fillSong, insertSong } from '../songs/insertSong.ts';
 import type { SongCache } from '../songs/songCache.ts';
@@ -34,7 +34,8 @@ export async function remixSong(tx: Tx, songCache: SongCache, remix: Remix): Pro
   await insertSong(tx, blank, { ...original, ownerId: userId, visibility: 'private' });
 
   const sampleIds = content.samplers.flatMap(({ sampleId }) => sampleId ?? []);
-  const usable = await attachSamples(tx, blank.id, [...new Set(sampleIds)]);
+  const usable = await findUsableSamples(tx, blank.id, sampleIds);
+  await attachSamples(tx, blank.id, [...usable]);
   await fillSong(tx, blank, fromContent(blank.id, { ...copyOf(content, usable), title }));
 
   return blank.id;

@@ -141,6 +141,16 @@ test('a link from before a block does not undo it', async () => {
   expect((await accept(friend, link.token)).json()).toMatchObject({ code: 'invitation_revoked' });
 });
 
+test('a link from between two blocks does not undo the second', async () => {
+  const { song, friend } = await shareLink();
+  await song.creator.put(`/blocks/${friend.id}`);
+  const link = await createInvitationLink(song.creator, song.id);
+
+  await song.creator.put(`/blocks/${friend.id}`);
+
+  expect((await accept(friend, link.token)).json()).toMatchObject({ code: 'invitation_revoked' });
+});
+
 test('a new invitation lifts a removal', async () => {
   const { song, link, friend } = await shareLink();
   await accept(friend, link.token);

@@ -5,6 +5,7 @@ import type { Database, Tx } from '../db/database.ts';
 import type { InvitationStatus } from '../db/schema.ts';
 import { ApiError } from '../http/ApiError.ts';
 import type { Standing } from '../songs/access.ts';
+import { takeSongLock } from '../songs/locks.ts';
 import { invitationNotFound, invitationUsed, IS_PENDING } from './invitations.ts';
 
 interface Circumstances {
@@ -28,7 +29,7 @@ export function acceptInvitation(
       .where('tokenHash', '=', hashToken(token))
       .executeTakeFirstOrThrow(() => invitationNotFound());
 
-    await sql`select pg_advisory_xact_lock(song_lock_key(${songId}))`.execute(tx);
+    await takeSongLock(tx, songId);
     const circumstances = await readCircumstances(tx, id, userId);
 
     // For someone who is already in, the link only opens the song, and stays good for its friend.

@@ -2,10 +2,11 @@ import { invitationListSchema, invitationSchema } from '@stepjam/core/api/invita
 import { expect, test } from 'vitest';
 
 import { accept, createInvitationLink } from '../../test/invitations.ts';
-import { linkIn, tokenIn, waitForMail } from '../../test/readMail.ts';
+import { linkIn, readMail, tokenIn, waitForMail } from '../../test/readMail.ts';
 import { inviteFriend, startSong, type TestSong } from '../../test/songs.ts';
 import { uniqueEmail } from '../../test/testClient.ts';
 import { useTestServer } from '../../test/testServer.ts';
+import { createInvitationJobs, MAIL_INVITATION } from './jobs.ts';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const MARKUP = '"><script>x()</script>\r\nBcc: a@example.com';
@@ -168,4 +169,19 @@ test('markup in a title and a name stays text in the mail and on its page', asyn
     expect(html).toMatch(/&lt;img.*&lt;script/);
     expect(html).not.toMatch(/<img|<script/);
   }
+});
+
+test('someone who has blocked the inviter gets no mail', async () => {
+  const song = await startSong(server);
+  const stranger = await server.signUp('stranger');
+  await stranger.put(`/blocks/${song.creator.id}`);
+  const job = createInvitationJobs(server.dependencies).find(
+    ({ name }) => name === MAIL_INVITATION,
+  );
+
+  const { id } = invitationSchema.parse((await invite(song, stranger.email)).json());
+  await job?.run({ invitationId: id });
+
+  const mail = await readMail(server.inboxUrl, stranger.email);
+  expect(mail.filter(({ subject }) => subject.includes('invited'))).toEqual([]);
 });

@@ -16,6 +16,12 @@ export const MAIL_INVITATION = 'mail-invitation';
 
 const payloadSchema = z.object({ invitationId: z.uuid() });
 
+/** The inviter is not told: their invitation stays pending, like one that was ignored. */
+const IS_WELCOME = sql<boolean>`not exists (
+  select from blocks join users on users.id = blocker_id
+  where users.email = invitations.email and blocked_id = inviter_id
+)`;
+
 interface InvitationJobDependencies {
   settings: Settings;
   database: Database;
@@ -34,6 +40,7 @@ export function createInvitationJobs({
       .set({ tokenHash: hashToken(token) })
       .where('id', '=', payloadSchema.parse(payload).invitationId)
       .where(IS_PENDING)
+      .where(IS_WELCOME)
       .returning('email')
       .executeTakeFirst();
 

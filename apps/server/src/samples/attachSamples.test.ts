@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { deleteSampler } from '@stepjam/core/song';
+import { createSampler, deleteSampler, updateSampler } from '@stepjam/core/song';
 import { describe, expect, it } from 'vitest';
 
 import { addTrack, beginSample, putChunk, uploadSample, WAV } from '../../test/media.ts';
@@ -104,6 +104,36 @@ describe("a friend's unshared upload in our song", () => {
     const otherSong = (await creator.post('/songs', { title: 'Other' })).json();
 
     expect(await addTrack(creator, otherSong.id, sample.id)).toBeNull();
+  });
+});
+
+describe('my unshared upload stays mine alone', () => {
+  async function setUp() {
+    const song = await startSong(server, 'public');
+    return {
+      song,
+      stranger: await server.signUp('stranger'),
+      sample: await uploadSample(song.creator),
+    };
+  }
+
+  it('if the edit that names it is refused', async () => {
+    const { song, stranger, sample } = await setUp();
+    const tooManyDrums = Array.from({ length: 9 }, () =>
+      createSampler(randomUUID(), { kind: 'drum', sampleId: sample.id }),
+    );
+
+    await sendEdit(song.creator, song, tooManyDrums);
+
+    expect(await canHear(stranger, sample)).toBe(false);
+  });
+
+  it('if the track that was to play it is gone', async () => {
+    const { song, stranger, sample } = await setUp();
+
+    await sendEdit(song.creator, song, updateSampler(randomUUID(), { sampleId: sample.id }));
+
+    expect(await canHear(stranger, sample)).toBe(false);
   });
 });
 

@@ -2,7 +2,8 @@ import { LRUCache } from 'lru-cache';
 
 import type { SongState } from '../../songs/songCache.ts';
 import type { ClientKey } from '../clientProgress.ts';
-import { sampleNamedBy } from './namedSamples.ts';
+import { countChanges } from '../countChanges.ts';
+import { samplesNamedIn } from './namedSamples.ts';
 import { planWrite, type Plan, type Sender } from './planWrite.ts';
 import type { ClientRequest, WriteRequest } from './writeUnderLock.ts';
 
@@ -77,6 +78,6 @@ function keyOf({ songId, userId, clientId }: ClientKey): string {
 function needsNoLookUp(request: WriteRequest): request is ClientRequest {
   if (request.clientId === null || request.edits.some(({ undoes }) => undoes)) return false;
 
-  const changes = request.edits.flatMap((edit) => edit.changes);
-  return changes.length <= MAX_QUICK_CHANGES && !changes.some(sampleNamedBy);
+  const { edits } = request;
+  return countChanges(edits) <= MAX_QUICK_CHANGES && samplesNamedIn(edits).length === 0;
 }

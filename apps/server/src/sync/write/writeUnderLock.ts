@@ -5,10 +5,11 @@ import type { Tx } from '../../db/database.ts';
 import { saveAutomaticVersion } from '../../history/automaticVersions.ts';
 import { readInverses } from '../../history/undo.ts';
 import { ApiError } from '../../http/ApiError.ts';
+import { attachSamples } from '../../samples/attachSamples.ts';
 import { lockSong, type Need } from '../../songs/access.ts';
 import type { SongCache, SongState } from '../../songs/songCache.ts';
 import { readClientProgress, type ClientKey } from '../clientProgress.ts';
-import { withUsableSamples } from './namedSamples.ts';
+import { samplesNamedIn, withUsableSamples } from './namedSamples.ts';
 import { planWrite, type Plan, type Write } from './planWrite.ts';
 import { storePlan } from './storePlans.ts';
 
@@ -48,6 +49,8 @@ export async function writeUnderLock(
 
   const write = await toWrite(tx, request, state);
   const plan = planWrite(state, sender, write);
+  // Only those of edits that land, or a refused one would let the song's readers hear an upload.
+  await attachSamples(tx, songId, samplesNamedIn(plan.logged));
 
   const versionDueAtMs =
     plan.logged.length > 0 ? await saveAutomaticVersion(tx, state, userId, write.kind) : 0;
