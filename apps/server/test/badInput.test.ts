@@ -44,3 +44,10 @@ test.each([
   expect(replies).not.toEqual([]);
   expect(replies.filter(({ statusCode }) => statusCode >= 500)).toEqual([]);
 });
+
+test('a cursor whose time has hundreds of digits is refused', async () => {
+  const caller = await server.signUp('stranger');
+  const cursor = `2026-01-01T00:00:00.${'1'.repeat(300)}Z_${randomUUID()}`;
+
+  expect((await caller.get(`/community?cursor=${cursor}`)).statusCode).toBe(400);
+});

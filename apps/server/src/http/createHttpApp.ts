@@ -15,8 +15,10 @@ import {
 } from 'fastify-type-provider-zod';
 
 import type { Logger } from '../monitoring/logger.ts';
+import { allowEmptyBodies } from './allowEmptyBodies.ts';
 import { ApiError } from './ApiError.ts';
 import { logRequest } from './logRequest.ts';
+import { refuseConnection } from './refuseConnection.ts';
 import { sendError } from './sendError.ts';
 
 /** Long enough for the largest request on a slow link, and an end to one that never finishes. */
@@ -39,11 +41,20 @@ export async function createHttpApp(logger: Logger, trustedProxies: string[]): P
     trustProxy: trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,
+    clientErrorHandler: refuseConnection,
     // A request that arrives during shutdown is served, and its connection then closed.
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
+  // iOS would keep each reply on disk, beside the token that asked for it.
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
   app.addHook('onResponse', logRequest);
+
+  allowEmptyBodies(app);
+  app.removeContentTypeParser('text/plain');
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);

@@ -1,6 +1,6 @@
 import { errorReplySchema } from '@stepjam/core/api/errors';
 import type { InjectOptions } from 'fastify';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { z } from 'zod';
 
 import { createLogger } from '../monitoring/logger.ts';
@@ -46,6 +46,28 @@ test('a field of the wrong type is named', async () => {
   expect(message).toContain('body/name');
 });
 
+test('a body that is too large is told the limit', async () => {
+  const { message } = await send({ body: { name: 'x'.repeat(2 ** 21) } });
+
+  expect(message).toContain(`${2 ** 20} bytes`);
+});
+
+test('JSON sent as plain text is told which type to use', async () => {
+  const { message } = await send({ headers: { 'content-type': 'text/plain' }, body: '{}' });
+
+  expect(message).toContain('application/json');
+});
+
+test('a URL too long to reach any route gets a code and a message', async () => {
+  const app = await createHttpApp(createLogger('silent'), []);
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  onTestFinished(() => app.close());
+
+  const reply = await fetch(`${url}/?${'x'.repeat(20_000)}`);
+
+  expect(errorReplySchema.parse(await reply.json()).code).toBe('too_large');
+});
+
 test('a fault of the server reveals nothing', async () => {
   expect(await send({})).toEqual({
     status: 500,
@@ -57,6 +79,7 @@ test('a fault of the server reveals nothing', async () => {
 test.each([
   ['media storage', new StorageError(new Error('disk full'))],
   ['the database', new Error('Connection terminated unexpectedly')],
+  ['each address of a host', new AggregateError([new Error('connect ECONNREFUSED ::1:5432')])],
 ])('a failure of %s is marked as temporary', async (_, failure) => {
   expect(await send({}, failure)).toMatchObject({ status: 503, code: 'unavailable' });
 });

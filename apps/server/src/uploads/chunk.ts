@@ -42,6 +42,6 @@ export function readChunk({ headers, body }: Pick<FastifyRequest, 'headers' | 'b
 }
 
 /** Tells a sender where its next chunk starts. */
-export function offsetHeaders(offset: number): Record<string, string | number> {
-  return { [UPLOAD_OFFSET_HEADER]: offset, 'cache-control': 'no-store' };
+export function offsetHeaders(offset: number): Record<string, number> {
+  return { [UPLOAD_OFFSET_HEADER]: offset };
 }

@@ -1,4 +1,8 @@
-import { MAX_CHUNK_BYTES, MAX_UNFINISHED_UPLOADS } from '@stepjam/core/api/uploads';
+import {
+  MAX_CHUNK_BYTES,
+  MAX_CHUNKS_PER_UPLOAD,
+  MAX_UNFINISHED_UPLOADS,
+} from '@stepjam/core/api/uploads';
 import { describe, expect, it, vi } from 'vitest';
 
 import { beginSample, putChunk, uploadOffset, WAV } from '../../test/media.ts';
@@ -38,6 +42,21 @@ describe('resuming', () => {
     await put(1000, 1500);
 
     expect(await offset()).toBe(1500);
+  });
+
+  it('refuses a file that comes in too many chunks', async () => {
+    const { id, put } = await begin();
+    const chunkPaths = Array.from(
+      { length: MAX_CHUNKS_PER_UPLOAD },
+      (_, index) => `uploads/${id}/${index}`,
+    );
+    await server.database.asOwner
+      .updateTable('uploads')
+      .set({ chunkPaths })
+      .where('id', '=', id)
+      .execute();
+
+    expect((await put(0, 1)).json()).toMatchObject({ code: 'too_large' });
   });
 
   it('finishes on one server an upload that began on another', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { MAX_CHUNKS_PER_UPLOAD } from '@stepjam/core/api/uploads';
 import { sql } from 'kysely';
 
 import { ApiError } from '../http/ApiError.ts';
@@ -47,6 +48,11 @@ async function stageChunk(
   upload: Upload,
   chunk: Chunk,
 ): Promise<Upload> {
+  if (upload.chunkPaths.length >= MAX_CHUNKS_PER_UPLOAD) {
+    const message = `A file may come in up to ${MAX_CHUNKS_PER_UPLOAD} chunks. Begin again, with larger ones.`;
+    throw new ApiError(413, 'too_large', message);
+  }
+
   const path = `uploads/${upload.id}/${randomUUID()}`;
   await storage.put(path, chunk.bytes);
 

@@ -72,10 +72,10 @@ export type MagicLinkRequest = z.input<typeof magicLinkRequestSchema>;
  * `POST /auth/magic/redeem`. A signed-in app sends its bearer token too: that is how confirming
  * one's own address keeps the password.
  */
-export const redeemRequestSchema = z.union([
-  z.object({ token: linkTokenSchema }),
-  z.object({ email: emailSchema, code: signInCodeSchema }),
-]);
+export const redeemRequestSchema = z.union(
+  [z.object({ token: linkTokenSchema }), z.object({ email: emailSchema, code: signInCodeSchema })],
+  'Give a token, or an email and a code',
+);
 export type RedeemRequest = z.infer<typeof redeemRequestSchema>;
 
 /** `PATCH /me` */

@@ -3,6 +3,8 @@ import { z } from 'zod';
 export const UPLOAD_ERROR_CODES = ['wrong_offset', 'too_many_uploads'] as const;
 
 export const MAX_CHUNK_BYTES = 512 * 1024;
+/** Each is staged as a file. The largest sample fits in chunks of 4 KiB. */
+export const MAX_CHUNKS_PER_UPLOAD = 4096;
 export const MAX_UNFINISHED_UPLOADS = 50;
 export const UPLOAD_LIFETIME_HOURS = 24;
 
