@@ -54,3 +54,9 @@ test('half of a pair of S3 keys is refused', () => {
 test('no metrics port is opened unless one is given', () => {
   expect(readSettings(REQUIRED).metrics).toBeNull();
 });
+
+test('a relative media folder starts from where npm was run', () => {
+  const { storage } = readSettings({ ...REQUIRED, MEDIA_DIR: 'media', INIT_CWD: '/srv/stepjam' });
+
+  expect(storage).toEqual({ kind: 'disk', directory: '/srv/stepjam/media' });
+});

@@ -34,6 +34,8 @@ const environmentSchema = z.object({
   SMTP_URL: url(['smtp', 'smtps']),
   MAIL_FROM: text.includes('@', 'must hold an e-mail address'),
   MEDIA_DIR: text.optional(),
+  // Where `npm start` was typed. npm runs the server in its workspace's folder instead.
+  INIT_CWD: text.default('.'),
   S3_BUCKET: text.optional(),
   S3_REGION: text.default('us-east-1'),
   S3_ENDPOINT: url(['https', 'http']).optional(),
@@ -135,7 +137,7 @@ function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
 
 function storageSettings(env: Environment): StorageSettings {
   const { MEDIA_DIR: directory, S3_BUCKET: bucket, S3_REGION: region, S3_ENDPOINT: endpoint } = env;
-  if (directory && !bucket) return { kind: 'disk', directory: resolve(directory) };
+  if (directory && !bucket) return { kind: 'disk', directory: resolve(env.INIT_CWD, directory) };
   if (directory || !bucket) throw new SettingsError('MEDIA_DIR, S3_BUCKET: set exactly one');
 
   const { S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey } = env;

@@ -82,6 +82,16 @@ describe('seedLibrary', () => {
     ]);
   });
 
+  it('fills a new media folder beside a database that is already seeded', async () => {
+    const library = await emptyLibrary();
+    await seedLibrary(library, RECIPES);
+    await library.storage.remove('builtin');
+
+    await seedLibrary(library, RECIPES);
+
+    expect(await library.storage.list('builtin')).toHaveLength(RECIPES.length);
+  });
+
   it('lists no sound whose file could not be stored', async () => {
     const library = await emptyLibrary();
     library.put.mockRejectedValue(new Error('The disk is full'));

@@ -9,7 +9,7 @@ import { createBuilder, type Builder } from './createBuilder.ts';
 import { loopOf } from './mastering/loop.ts';
 import type { OnProgress } from './progressBar.ts';
 import { ALL_RECIPES } from './recipes/allRecipes.ts';
-import { soundId, soundPath, type Recipe } from './recipes/recipe.ts';
+import { LIBRARY_FOLDER, soundId, soundPath, type Recipe } from './recipes/recipe.ts';
 
 interface SeedDependencies {
   db: Kysely<DB>;
@@ -17,7 +17,7 @@ interface SeedDependencies {
   onProgress?: OnProgress;
 }
 
-/** Adds the built-in sounds that the database lacks. Other servers wait, then find nothing to do. */
+/** Adds the built-in sounds that lack a row or a file. Other servers wait, then find nothing to do. */
 export async function seedLibrary(
   { db, storage, onProgress }: SeedDependencies,
   recipes: readonly Recipe[] = ALL_RECIPES,
@@ -30,16 +30,23 @@ export async function seedLibrary(
     const ids = recipes.map(({ name }) => soundId(name));
     const seeded = await tx.selectFrom('samples').select('id').where('id', 'in', ids).execute();
     const seededIds = new Set(seeded.map(({ id }) => id));
-    const missing = recipes.filter(({ name }) => !seededIds.has(soundId(name)));
+    const storedPaths = new Set(await storage.list(LIBRARY_FOLDER));
+
+    const missing = recipes.filter(
+      ({ name }) => !seededIds.has(soundId(name)) || !storedPaths.has(soundPath(name)),
+    );
     if (missing.length === 0) return;
 
     const builder = createBuilder();
-    const rows: Insertable<Samples>[] = [];
-    for (const recipe of missing) {
-      rows.push(describeSound(recipe, await findOrBuild(recipe, storage, builder)));
-      onProgress?.(rows.length, missing.length);
+    for (const [index, recipe] of missing.entries()) {
+      const row = describeSound(recipe, await findOrBuild(recipe, storage, builder));
+      await tx
+        .insertInto('samples')
+        .values(row)
+        .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
+        .execute();
+      onProgress?.(index + 1, missing.length);
     }
-    await tx.insertInto('samples').values(rows).execute();
   });
 }
 

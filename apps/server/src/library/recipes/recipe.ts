@@ -5,6 +5,8 @@ import type { SampleCategory } from '@stepjam/core/api/samples';
 import type { Treatment } from '../mastering/master.ts';
 import type { Source } from '../sources/source.ts';
 
+export const LIBRARY_FOLDER = 'builtin';
+
 export interface Recipe extends Treatment {
   /** Songs know a sound by an id made from this. A new name makes a new sound beside the old. */
   name: string;
@@ -26,5 +28,5 @@ export function soundId(name: string): string {
 }
 
 export function soundPath(name: string): string {
-  return `builtin/${name.toLowerCase().replaceAll(' ', '-')}.wav`;
+  return `${LIBRARY_FOLDER}/${name.toLowerCase().replaceAll(' ', '-')}.wav`;
 }
