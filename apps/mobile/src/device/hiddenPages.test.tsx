@@ -3,6 +3,7 @@ import { WebView } from 'react-native-webview';
 
 import { createHiddenPages } from './hiddenPages.tsx';
 
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'id' }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 function openHiddenPage() {
