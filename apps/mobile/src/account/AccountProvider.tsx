@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useLayoutEffect, useMemo, useState } from 'react';
 
-import { getAccount } from '../api/auth.ts';
+import { getAccount, updateAccount } from '../api/auth.ts';
 import { useServices } from '../services/useServices.ts';
 import { createAccount } from './createAccount.ts';
 import type { SignIn } from './session.ts';
@@ -33,6 +33,17 @@ export function AccountProvider({
       if (session.store.getState() === before) session.updateUser(user);
     });
   }, [account, session]);
+
+  const unsentLanguage = signIn.isLanguageUnsent ? signIn.user.language : null;
+  useEffect(() => {
+    if (unsentLanguage === null) return undefined;
+
+    const send = (): void =>
+      void updateAccount(account.http, { language: unsentLanguage }).map(session.updateUser);
+
+    send();
+    return services.appSignals.subscribe(send);
+  }, [account, session, services, unsentLanguage]);
 
   return (
     <AccountContext value={value}>

@@ -46,6 +46,25 @@ test("a late reply about the last person does not become the next person's accou
   expect(session.store.getState().signIn).toEqual(FRIEND);
 });
 
+test('a reply from before a language was chosen does not bring the old one back', () => {
+  const session = friendAfterCreator();
+  session.chooseLanguage('it');
+
+  session.updateUser(FRIEND.user);
+
+  expect(session.store.getState().signIn?.user.language).toBe('it');
+});
+
+test('once the server has the chosen language, another phone can change it', () => {
+  const session = friendAfterCreator();
+  session.chooseLanguage('it');
+  session.updateUser({ ...FRIEND.user, language: 'it' });
+
+  session.updateUser(FRIEND.user);
+
+  expect(session.store.getState().signIn?.user.language).toBe('en');
+});
+
 test('a secure store that cannot be read means signed out', () => {
   const secureStore = createSecureStore();
   secureStore.getItem = () => {

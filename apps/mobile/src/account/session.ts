@@ -1,16 +1,21 @@
-import { signInReplySchema, type User } from '@stepjam/core/api/auth';
+import { type Language, signInReplySchema, type User } from '@stepjam/core/api/auth';
 import { Result } from 'neverthrow';
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '../services/services.ts';
 
 export const SIGN_IN_KEY = 'sign-in.v1';
 
-const storedSignInSchema = signInReplySchema.pick({ token: true, user: true });
+const storedSignInSchema = signInReplySchema
+  .pick({ token: true, user: true })
+  .extend({ isLanguageUnsent: z.boolean().optional() });
 
 export interface SignIn {
   token: string;
   user: User;
+  /** The user's language was chosen on this phone, and the server has yet to hear of it. */
+  isLanguageUnsent?: boolean;
 }
 
 export interface SessionState {
@@ -23,7 +28,10 @@ export interface SessionState {
 export interface Session {
   readonly store: StoreApi<SessionState>;
   begin(signIn: SignIn): void;
+  /** Takes the account as the server has it. */
   updateUser(user: User): void;
+  /** Holds at once, offline too. */
+  chooseLanguage(language: Language): void;
   /** The server has refused this token. */
   expire(token: string): void;
   end(): void;
@@ -44,9 +52,9 @@ export function createSession({
     expiredEmail: null,
   }));
 
-  function begin({ token, user }: SignIn): void {
-    store.setState({ signIn: { token, user }, expiredEmail: null });
-    secureStore.setItemAsync(SIGN_IN_KEY, JSON.stringify({ token, user })).catch(reportError);
+  function keep(signIn: SignIn): void {
+    store.setState({ signIn, expiredEmail: null });
+    secureStore.setItemAsync(SIGN_IN_KEY, JSON.stringify(signIn)).catch(reportError);
   }
 
   function forget(expiredEmail: string | null): void {
@@ -56,13 +64,25 @@ export function createSession({
 
   return {
     store,
-    begin,
+    begin: ({ token, user }) => keep({ token, user }),
     end: () => forget(null),
+
+    chooseLanguage(language) {
+      const { signIn } = store.getState();
+      if (signIn) keep({ ...signIn, user: { ...signIn.user, language }, isLanguageUnsent: true });
+    },
 
     // A reply may arrive after someone else has signed in, so these two check whose it is.
     updateUser(user) {
       const { signIn } = store.getState();
-      if (signIn?.user.id === user.id) begin({ token: signIn.token, user });
+      if (signIn?.user.id !== user.id) return;
+
+      const { language } = signIn.isLanguageUnsent ? signIn.user : user;
+      keep({
+        ...signIn,
+        user: { ...user, language },
+        isLanguageUnsent: language !== user.language,
+      });
     },
 
     expire(token) {

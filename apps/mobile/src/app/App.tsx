@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createSession } from '../account/session.ts';
+import { resendSignOuts } from '../account/signOuts.ts';
 import { SessionContext } from '../account/useSession.ts';
 import { chooseLanguage, createI18n } from '../i18n/createI18n.ts';
 import { createPendingLinks, PendingLinksContext } from '../navigation/pendingLinks.ts';
@@ -26,6 +27,7 @@ export function App({ services }: { services: Services }): ReactNode {
   });
 
   useEffect(() => services.links.subscribe(pendingLinks.receive), [services, pendingLinks]);
+  useEffect(() => resendSignOuts(services), [services]);
 
   return (
     <GestureHandlerRootView style={styles.root}>

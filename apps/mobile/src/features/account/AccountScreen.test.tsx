@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { signInWithPassword, tap, type } from '../../../test/actions.ts';
 import { createPerson } from '../../../test/person.ts';
 import { launchApp } from '../../../test/phone.tsx';
 import { codeIn, mailTo } from '../../../test/server.ts';
+import { getAccount } from '../../api/auth.ts';
+import { orThrow } from '../../api/orThrow.ts';
 
 async function openAccount() {
   const creator = await createPerson('Creator');
@@ -23,16 +25,35 @@ test('the display name can be changed', async () => {
   expect(await screen.findByText('Drum Maker')).toBeOnTheScreen();
 });
 
-test('a chosen language applies at once, and after a restart offline', async () => {
-  const { phone } = await openAccount();
-  await tap(/Language/);
-  await tap('Italiano');
-  await screen.findByText('Lingua');
+describe('a language chosen offline', () => {
+  async function chooseItalianOffline() {
+    const opened = await openAccount();
+    opened.phone.goOffline();
 
-  phone.goOffline();
-  phone.restart();
+    await tap(/Language/);
+    await tap('Italiano');
+    await screen.findByText('Lingua');
+    return opened;
+  }
 
-  expect(await screen.findByRole('heading', { name: 'Brani' })).toBeOnTheScreen();
+  test('outlasts a restart', async () => {
+    const { phone } = await chooseItalianOffline();
+
+    phone.restart();
+
+    expect(await screen.findByRole('heading', { name: 'Brani' })).toBeOnTheScreen();
+  });
+
+  test('reaches the server once the phone is online', async () => {
+    const { creator, phone } = await chooseItalianOffline();
+    phone.restart();
+
+    phone.goOnline();
+
+    await waitFor(async () =>
+      expect(await orThrow(getAccount(creator.http))).toMatchObject({ language: 'it' }),
+    );
+  });
 });
 
 test('a new password signs in', async () => {

@@ -4,11 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../account/useAccount.ts';
-import { useUpdateAccount } from '../../account/useUpdateAccount.ts';
+import { useSession } from '../../account/useSession.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { usePrompts } from '../../ui/prompts/PromptHost.tsx';
 import { Text } from '../../ui/Text.tsx';
-import { useFailureToast } from '../../ui/useFailureToast.ts';
 
 /** Each in its own words, for someone who cannot read the present one. */
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', it: 'Italiano' };
@@ -18,13 +17,12 @@ export function LanguageRow(): ReactNode {
   const { t } = useTranslation('account');
   const { user } = useAccount();
   const { openMenu } = usePrompts();
-  const updateAccount = useUpdateAccount();
-  const showFailure = useFailureToast();
+  const session = useSession();
 
   const items = LANGUAGES.map((language) => ({
     label: LANGUAGE_NAMES[language],
     checked: language === user.language,
-    onPress: () => void updateAccount({ language }).orTee(showFailure),
+    onPress: () => session.chooseLanguage(language),
   }));
 
   return (

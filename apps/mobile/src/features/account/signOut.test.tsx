@@ -42,6 +42,20 @@ test('signing out leaves nothing of the account on the phone', async () => {
   expect(phone.keyValueStore.getAllKeysSync()).toEqual([]);
 });
 
+test('signing out offline ends the sign-in on the server once the phone is online', async () => {
+  const creator = await createPerson('Creator');
+  const song = await creator.createSong();
+  const phone = launchApp({ signedInAs: creator });
+  phone.goOffline();
+  await tap('Account');
+  await tap('Sign out');
+  phone.restart();
+
+  phone.goOnline();
+
+  await waitFor(() => expect(creator.readSong(song.id)).rejects.toThrow('unauthenticated'));
+});
+
 test('signing out asks first if edits are unsent', async () => {
   await editOffline();
   await tap('Account');
