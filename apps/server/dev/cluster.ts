@@ -1,4 +1,4 @@
-import { Client } from 'pg';
+import { Client, escapeIdentifier } from 'pg';
 
 import { developmentEnvironment } from './environment.ts';
 
@@ -24,4 +24,11 @@ export async function withCluster<T>(work: (cluster: Client) => Promise<T>): Pro
 export async function databaseExists(cluster: Client, name: string): Promise<boolean> {
   const { rowCount } = await cluster.query('select from pg_database where datname = $1', [name]);
   return rowCount === 1;
+}
+
+/** In UTF-8, which is not the default of a cluster that was made without a locale. */
+export async function createDatabase(cluster: Client, name: string): Promise<void> {
+  await cluster.query(
+    `create database ${escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+  );
 }

@@ -2,9 +2,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 
-import { escapeIdentifier } from 'pg';
-
-import { databaseExists, withCluster } from './cluster.ts';
+import { createDatabase, databaseExists, withCluster } from './cluster.ts';
 
 /** Creates the database if it is missing. */
 export async function prepareDatabase(databaseUrl: string): Promise<string | null> {
@@ -14,7 +12,7 @@ export async function prepareDatabase(databaseUrl: string): Promise<string | nul
   try {
     await withCluster(async (cluster) => {
       if (await databaseExists(cluster, name)) return;
-      await cluster.query(`create database ${escapeIdentifier(name)}`);
+      await createDatabase(cluster, name);
     });
     return null;
   } catch (error) {

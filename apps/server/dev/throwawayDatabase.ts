@@ -6,7 +6,7 @@ import type { Client } from 'pg';
 
 import { migrate, MIGRATIONS_DIRECTORY } from '../src/db/migrate.ts';
 import { createLogger } from '../src/monitoring/logger.ts';
-import { databaseExists, urlOfDatabase, withCluster } from './cluster.ts';
+import { createDatabase, databaseExists, urlOfDatabase, withCluster } from './cluster.ts';
 
 interface ThrowawayDatabase {
   url: string;
@@ -65,14 +65,14 @@ async function rebuild(template: Template, cluster: Client): Promise<void> {
 
   // It gets its name last, so that an interrupted run leaves no half-made template to clone.
   const draft = `${nameOf(template, cluster)}_draft`;
-  await cluster.query(`create database ${draft}`);
+  await createDatabase(cluster, draft);
   await template.build(urlOfDatabase(draft));
   await cluster.query(`alter database ${draft} rename to ${nameOf(template, cluster)}`);
 }
 
 async function clone(source: string, cluster: Client): Promise<ThrowawayDatabase> {
   const name = `stepjam_test_${randomBytes(6).toString('hex')}`;
-  await cluster.query(`create database ${name} template ${source}`);
+  await cluster.query(`create database ${name} template ${source} encoding 'UTF8'`);
 
   return {
     url: urlOfDatabase(name),
