@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { Storage } from 'expo-sqlite/kv-store';
 import { fetch } from 'expo/fetch';
 
 import type { OpenPage } from '../services/openPage.ts';
@@ -12,6 +11,7 @@ import { audioFocus } from './audioFocus.ts';
 import { exportFiles } from './exportFiles.ts';
 import { haptics } from './haptics.ts';
 import { keepAwake } from './keepAwake.ts';
+import { openKeyValueStore } from './keyValueStore.ts';
 import { links } from './links.ts';
 import { reportError } from './monitoring.ts';
 import { openSocket } from './openSocket.ts';
@@ -25,7 +25,7 @@ export function createServices(serverUrl: string, openPage: OpenPage): Services 
     fetch,
     openSocket,
     appSignals,
-    keyValueStore: Storage,
+    keyValueStore: openKeyValueStore(),
     secureStore,
     createId: randomUUID,
     languageTags: getLocales().map(({ languageTag }) => languageTag),

@@ -1,0 +1,36 @@
+import { openDatabaseSync } from 'expo-sqlite';
+
+import type { KeyValueStore } from '../sync/ports.ts';
+
+/**
+ * `expo-sqlite/kv-store` waits for the flash memory at every write, on the thread that also
+ * schedules the notes. With a write-ahead log a write does not wait, and still outlives the app.
+ */
+const SET_UP = `
+  pragma journal_mode = wal;
+  pragma synchronous = normal;
+  create table if not exists items (key text primary key, value text not null);
+`;
+
+export function openKeyValueStore(): KeyValueStore {
+  const database = openDatabaseSync('store.v1.db');
+  database.execSync(SET_UP);
+
+  return {
+    getAllKeysSync: () =>
+      database.getAllSync<{ key: string }>('select key from items').map(({ key }) => key),
+
+    getItemSync(key) {
+      const query = 'select value from items where key = ?';
+      return database.getFirstSync<{ value: string }>(query, key)?.value ?? null;
+    },
+
+    setItemSync(key, value) {
+      database.runSync('insert or replace into items values (?, ?)', key, value);
+    },
+
+    removeItemSync(key) {
+      database.runSync('delete from items where key = ?', key);
+    },
+  };
+}
