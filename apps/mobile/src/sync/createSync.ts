@@ -3,11 +3,11 @@ import { createStore } from 'zustand/vanilla';
 import type { Http } from '../api/http.ts';
 import { createEmitter } from './emitter.ts';
 import { createFolder } from './folder.ts';
-import { createLocalSong } from './localSong.ts';
-import { openOutbox } from './outbox.ts';
+import { createLocalSong } from './local/localSong.ts';
+import { openOutbox } from './local/outbox.ts';
+import { createSongCache } from './local/songCache.ts';
 import type { SyncPorts } from './ports.ts';
-import { createSongCache } from './songCache.ts';
-import { createSongSession, type Phase, type SongSession } from './songSession.ts';
+import { createSongSession, type Phase, type SongSession } from './session/songSession.ts';
 import type { Notice, Sync } from './types.ts';
 
 /** So many of the songs last asked for stay in memory, each with its undo history. */

@@ -8,8 +8,8 @@ import {
 } from '@stepjam/core/song';
 import { err, ok, type Result } from 'neverthrow';
 
+import type { EditFailure, OpenSong } from '../types.ts';
 import type { LocalSong } from './localSong.ts';
-import type { EditFailure, OpenSong } from './types.ts';
 import type { Direction } from './undoHistory.ts';
 
 type Editing = Pick<OpenSong, 'edit' | 'draft' | 'hearInstead' | 'undo' | 'redo'>;

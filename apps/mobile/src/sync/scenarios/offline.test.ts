@@ -2,10 +2,16 @@ import { createNote, deleteNote, deleteSampler, updateSong } from '@stepjam/core
 import { KICK, kickAt } from '@stepjam/core/test/songs';
 import { describe, expect, it } from 'vitest';
 
-import { startJam } from '../../test/sync/jam.ts';
-import { startPhone } from '../../test/sync/phone.ts';
-import { kickSteps, loggedTitles, signIn, signUp, stackForFile } from '../../test/sync/server.ts';
-import { until } from '../../test/sync/waiting.ts';
+import { startJam } from '../../../test/sync/jam.ts';
+import { startPhone } from '../../../test/sync/phone.ts';
+import {
+  kickSteps,
+  loggedTitles,
+  signIn,
+  signUp,
+  stackForFile,
+} from '../../../test/sync/server.ts';
+import { until } from '../../../test/sync/waiting.ts';
 
 const stack = stackForFile();
 

@@ -1,6 +1,6 @@
 import { assign, fromPromise, setup } from 'xstate';
 
-import { backOffMs } from './backOff.ts';
+import { backOffMs } from '../backOff.ts';
 import type { Sender, SendOutcome } from './sender.ts';
 
 /** How long an answered edit waits for its broadcast before it is fetched instead. */

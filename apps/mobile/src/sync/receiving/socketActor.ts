@@ -6,8 +6,8 @@ import {
 } from '@stepjam/core/api/socket';
 import { fromCallback } from 'xstate';
 
-import { parseJson } from '../api/parseJson.ts';
-import type { OpenSocket } from './ports.ts';
+import { parseJson } from '../../api/parseJson.ts';
+import type { OpenSocket } from '../ports.ts';
 
 export interface SocketInput {
   openSocket: OpenSocket;

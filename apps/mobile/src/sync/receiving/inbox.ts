@@ -1,9 +1,9 @@
 import type { LoggedEdit } from '@stepjam/core/api/sync';
 import type { Result } from 'neverthrow';
 
+import type { LocalSong } from '../local/localSong.ts';
+import type { Snapshot, SongCache } from '../local/songCache.ts';
 import type { AbsenceTracker } from './absence.ts';
-import type { LocalSong } from './localSong.ts';
-import type { Snapshot, SongCache } from './songCache.ts';
 
 /** Takes what the server says of a song into the replica and the cache, in order of version. */
 export interface Inbox {

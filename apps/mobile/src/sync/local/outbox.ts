@@ -2,7 +2,7 @@ import type { Edit, LoggedEdit } from '@stepjam/core/api/sync';
 import type { AppliedChange } from '@stepjam/core/song';
 import type { Result } from 'neverthrow';
 
-import type { Folder } from './folder.ts';
+import type { Folder } from '../folder.ts';
 
 export interface PendingEdit extends Edit {
   clientId: string;

@@ -2,8 +2,8 @@ import { createNote, updateSong } from '@stepjam/core/song';
 import { kickAt } from '@stepjam/core/test/songs';
 import { describe, expect, it } from 'vitest';
 
-import { startJam } from '../../test/sync/jam.ts';
-import { startPhone, type Phone, type Ports } from '../../test/sync/phone.ts';
+import { startJam } from '../../../test/sync/jam.ts';
+import { startPhone, type Phone, type Ports } from '../../../test/sync/phone.ts';
 import {
   converged,
   createBeat,
@@ -12,9 +12,9 @@ import {
   signUp,
   stackForFile,
   type Account,
-} from '../../test/sync/server.ts';
-import { until } from '../../test/sync/waiting.ts';
-import type { KeyValueStore } from './ports.ts';
+} from '../../../test/sync/server.ts';
+import { until } from '../../../test/sync/waiting.ts';
+import type { KeyValueStore } from '../ports.ts';
 
 const stack = stackForFile();
 

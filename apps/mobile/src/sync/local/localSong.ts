@@ -1,9 +1,9 @@
 import type { Song } from '@stepjam/core/song';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { SongState } from '../types.ts';
 import type { Outbox } from './outbox.ts';
 import { createReplica, type Replica } from './replica.ts';
-import type { SongState } from './types.ts';
 import { createUndoHistory, type UndoHistory } from './undoHistory.ts';
 
 type DerivedState = Pick<

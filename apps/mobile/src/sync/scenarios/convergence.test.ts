@@ -6,7 +6,7 @@ import { SONG_ID } from '@stepjam/core/test/songs';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
-import { startPhone, type Ports } from '../../test/sync/phone.ts';
+import { startPhone, type Ports } from '../../../test/sync/phone.ts';
 import {
   converged,
   createBeat,
@@ -14,8 +14,8 @@ import {
   signUp,
   stackForFile,
   type Account,
-} from '../../test/sync/server.ts';
-import { eventually } from '../../test/sync/waiting.ts';
+} from '../../../test/sync/server.ts';
+import { eventually } from '../../../test/sync/waiting.ts';
 
 const stack = stackForFile();
 

@@ -1,6 +1,6 @@
 import { MAX_EDITS_BEHIND, type Edit, type EditsRequest } from '@stepjam/core/api/sync';
 
-import type { Outbox } from './outbox.ts';
+import type { Outbox } from '../local/outbox.ts';
 
 /** Few enough that one catch-up brings them all back, with the values that they replaced. */
 export const MAX_BATCH_EDITS = MAX_EDITS_BEHIND / 2;

@@ -1,8 +1,8 @@
 import { afterEach, beforeEach, expect, it, vi, type Mock } from 'vitest';
 import { createActor } from 'xstate';
 
+import type { SocketRequest } from '../ports.ts';
 import { connectionMachine } from './connectionMachine.ts';
-import type { SocketRequest } from './ports.ts';
 
 const HEARTBEAT = JSON.stringify({ type: 'heartbeat', version: 1 });
 

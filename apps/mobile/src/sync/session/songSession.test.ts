@@ -2,12 +2,18 @@ import { createNote, trackKey } from '@stepjam/core/song';
 import { KICK, kickAt } from '@stepjam/core/test/songs';
 import { describe, expect, it } from 'vitest';
 
-import { startJam } from '../../test/sync/jam.ts';
-import { startPhone } from '../../test/sync/phone.ts';
-import { converged, createBeat, kickSteps, signUp, stackForFile } from '../../test/sync/server.ts';
-import { eventually, until } from '../../test/sync/waiting.ts';
-import { orThrow } from '../api/orThrow.ts';
-import { listSongs } from '../api/songs.ts';
+import { startJam } from '../../../test/sync/jam.ts';
+import { startPhone } from '../../../test/sync/phone.ts';
+import {
+  converged,
+  createBeat,
+  kickSteps,
+  signUp,
+  stackForFile,
+} from '../../../test/sync/server.ts';
+import { eventually, until } from '../../../test/sync/waiting.ts';
+import { orThrow } from '../../api/orThrow.ts';
+import { listSongs } from '../../api/songs.ts';
 
 const stack = stackForFile();
 

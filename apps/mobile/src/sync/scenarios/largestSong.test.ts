@@ -3,11 +3,11 @@ import { ALL_SAMPLERS, LARGEST_NOTE_COUNT, largestSongEdits } from '@stepjam/cor
 import { KICK } from '@stepjam/core/test/songs';
 import { expect, it } from 'vitest';
 
-import { startJam } from '../../test/sync/jam.ts';
-import { stackForFile } from '../../test/sync/server.ts';
-import { until } from '../../test/sync/waiting.ts';
-import { restoreVersion, saveVersion } from '../api/history.ts';
-import { orThrow } from '../api/orThrow.ts';
+import { startJam } from '../../../test/sync/jam.ts';
+import { stackForFile } from '../../../test/sync/server.ts';
+import { until } from '../../../test/sync/waiting.ts';
+import { restoreVersion, saveVersion } from '../../api/history.ts';
+import { orThrow } from '../../api/orThrow.ts';
 
 const stack = stackForFile();
 

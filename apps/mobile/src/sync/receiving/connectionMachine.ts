@@ -1,7 +1,7 @@
 import { HEARTBEAT_INTERVAL_MS, type Place } from '@stepjam/core/api/socket';
 import { assign, sendTo, setup, stateIn } from 'xstate';
 
-import { backOffMs } from './backOff.ts';
+import { backOffMs } from '../backOff.ts';
 import { socketActor, type SocketInput } from './socketActor.ts';
 
 /** A phone can learn of a close many minutes late, so silence counts as one. */

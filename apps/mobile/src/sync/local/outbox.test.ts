@@ -2,9 +2,9 @@ import { createNote } from '@stepjam/core/song';
 import { kickAt } from '@stepjam/core/test/songs';
 import { expect, it, vi } from 'vitest';
 
-import { createKeyValueStore } from '../../test/keyValueStore.ts';
-import { nextBatch } from './batch.ts';
-import { createFolder } from './folder.ts';
+import { createKeyValueStore } from '../../../test/keyValueStore.ts';
+import { createFolder } from '../folder.ts';
+import { nextBatch } from '../sending/batch.ts';
 import { openOutbox } from './outbox.ts';
 
 const TAP = { changes: [createNote(kickAt(0))], predicted: [] };

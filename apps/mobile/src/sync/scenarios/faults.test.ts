@@ -5,11 +5,11 @@ import { kickAt } from '@stepjam/core/test/songs';
 import pg from 'pg';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { startJam } from '../../test/sync/jam.ts';
-import { startProxy } from '../../test/sync/proxy.ts';
-import { loggedTitles, stackForFile, type Account } from '../../test/sync/server.ts';
-import { eventually, until } from '../../test/sync/waiting.ts';
-import type { OpenSong } from './types.ts';
+import { startJam } from '../../../test/sync/jam.ts';
+import { startProxy } from '../../../test/sync/proxy.ts';
+import { loggedTitles, stackForFile, type Account } from '../../../test/sync/server.ts';
+import { eventually, until } from '../../../test/sync/waiting.ts';
+import type { OpenSong } from '../types.ts';
 
 // The servers would log every connection that these tests cut.
 const stack = stackForFile({ LOG_LEVEL: 'silent' });

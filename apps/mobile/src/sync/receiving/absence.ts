@@ -1,7 +1,7 @@
 import type { Song } from '@stepjam/core/song';
 
-import { changedParts } from './changedParts.ts';
-import type { LocalSong } from './localSong.ts';
+import { changedParts } from '../changedParts.ts';
+import type { LocalSong } from '../local/localSong.ts';
 
 /** Notes what others did between my leaving a song and the first catch-up after my return. */
 export interface AbsenceTracker {

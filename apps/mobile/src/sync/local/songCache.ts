@@ -1,9 +1,9 @@
 import type { LoggedEdit } from '@stepjam/core/api/sync';
 import { fromContent, toContent, type Song, type SongContent } from '@stepjam/core/song';
 
-import type { Folder } from './folder.ts';
+import type { Folder } from '../folder.ts';
+import type { SongDetails } from '../types.ts';
 import type { Handled } from './outbox.ts';
-import type { SongDetails } from './types.ts';
 
 export const MAX_CACHED_SONGS = 100;
 

@@ -1,13 +1,13 @@
 import { createActor, type Actor } from 'xstate';
 
-import type { Http } from '../api/http.ts';
-import { connectionMachine } from './connectionMachine.ts';
-import type { Follower } from './follower.ts';
-import type { LocalSong } from './localSong.ts';
-import { outboxMachine } from './outboxMachine.ts';
-import type { OpenSocket } from './ports.ts';
-import { createSender } from './sender.ts';
-import type { Conflict, Notice } from './types.ts';
+import type { Http } from '../../api/http.ts';
+import type { LocalSong } from '../local/localSong.ts';
+import type { OpenSocket } from '../ports.ts';
+import { connectionMachine } from '../receiving/connectionMachine.ts';
+import type { Follower } from '../receiving/follower.ts';
+import { outboxMachine } from '../sending/outboxMachine.ts';
+import { createSender } from '../sending/sender.ts';
+import type { Conflict, Notice } from '../types.ts';
 
 export interface LinkDependencies {
   http: Http;

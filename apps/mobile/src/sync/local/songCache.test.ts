@@ -2,8 +2,8 @@ import type { LoggedEdit } from '@stepjam/core/api/sync';
 import { emptySong } from '@stepjam/core/song';
 import { expect, it } from 'vitest';
 
-import { createKeyValueStore } from '../../test/keyValueStore.ts';
-import { createFolder } from './folder.ts';
+import { createKeyValueStore } from '../../../test/keyValueStore.ts';
+import { createFolder } from '../folder.ts';
 import { createSongCache, MAX_CACHED_SONGS, type Snapshot } from './songCache.ts';
 
 function createCache() {

@@ -1,15 +1,15 @@
 import type { LoggedEdit } from '@stepjam/core/api/sync';
 
-import { markSeen } from '../api/songs.ts';
-import { createAbsenceTracker } from './absence.ts';
-import { createEditing } from './editing.ts';
-import { createEmitter } from './emitter.ts';
-import { createFollower } from './follower.ts';
-import { createInbox } from './inbox.ts';
+import { markSeen } from '../../api/songs.ts';
+import { createEmitter } from '../emitter.ts';
+import { createEditing } from '../local/editing.ts';
+import type { LocalSong } from '../local/localSong.ts';
+import type { SongCache } from '../local/songCache.ts';
+import { createAbsenceTracker } from '../receiving/absence.ts';
+import { createFollower } from '../receiving/follower.ts';
+import { createInbox } from '../receiving/inbox.ts';
+import type { OpenSong } from '../types.ts';
 import { startLink, type LinkDependencies } from './link.ts';
-import type { LocalSong } from './localSong.ts';
-import type { SongCache } from './songCache.ts';
-import type { OpenSong } from './types.ts';
 
 export type Phase = 'stopped' | 'background' | 'foreground';
 

@@ -1,13 +1,13 @@
 import type { EditsReply } from '@stepjam/core/api/sync';
 
-import type { ApiFailure } from '../api/failure.ts';
-import type { Http } from '../api/http.ts';
-import { postEdits } from '../api/songs.ts';
+import type { ApiFailure } from '../../api/failure.ts';
+import type { Http } from '../../api/http.ts';
+import { postEdits } from '../../api/songs.ts';
+import type { LocalSong } from '../local/localSong.ts';
+import { lostAccessOf } from '../lostAccess.ts';
+import type { Conflict, DropReason } from '../types.ts';
 import { MAX_BATCH_EDITS, nextBatch } from './batch.ts';
 import { describeDrop, findOverwrite } from './conflicts.ts';
-import type { LocalSong } from './localSong.ts';
-import { lostAccessOf } from './lostAccess.ts';
-import type { Conflict, DropReason } from './types.ts';
 
 /** The server's answer to the outbox's edits up to `lastSeq`. */
 interface Answer extends EditsReply {

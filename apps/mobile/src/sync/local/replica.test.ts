@@ -3,8 +3,8 @@ import { createNote, noteAt, trackOf, updateSong, type Change } from '@stepjam/c
 import { bassAt, edit, kickAt, SONG_ID, songWith } from '@stepjam/core/test/songs';
 import { expect, it } from 'vitest';
 
-import { createKeyValueStore } from '../../test/keyValueStore.ts';
-import { createFolder } from './folder.ts';
+import { createKeyValueStore } from '../../../test/keyValueStore.ts';
+import { createFolder } from '../folder.ts';
 import { openOutbox } from './outbox.ts';
 import { createReplica } from './replica.ts';
 

@@ -4,14 +4,14 @@ import { fromContent } from '@stepjam/core/song';
 import isEqual from 'fast-deep-equal';
 import { err, ok, type ResultAsync } from 'neverthrow';
 
-import { UNREACHABLE, type ApiFailure } from '../api/failure.ts';
-import { TIMEOUT_MS, type Http } from '../api/http.ts';
-import { getEditsSince, getSong } from '../api/songs.ts';
+import { UNREACHABLE, type ApiFailure } from '../../api/failure.ts';
+import { TIMEOUT_MS, type Http } from '../../api/http.ts';
+import { getEditsSince, getSong } from '../../api/songs.ts';
+import type { LocalSong } from '../local/localSong.ts';
+import { lostAccessOf } from '../lostAccess.ts';
+import { oneAtATime } from '../oneAtATime.ts';
+import type { LostAccess, SongDetails } from '../types.ts';
 import type { Inbox } from './inbox.ts';
-import type { LocalSong } from './localSong.ts';
-import { lostAccessOf } from './lostAccess.ts';
-import { oneAtATime } from './oneAtATime.ts';
-import type { LostAccess, SongDetails } from './types.ts';
 
 /** For the try after a time-out, or a long catch-up on a slow link would never finish. */
 const PATIENT_TIMEOUT_MS = 30_000;

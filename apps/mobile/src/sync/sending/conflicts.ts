@@ -1,9 +1,9 @@
 import type { AppliedChange } from '@stepjam/core/song';
 import isEqual from 'fast-deep-equal';
 
-import type { PendingEdit } from './outbox.ts';
-import type { Effect } from './replica.ts';
-import type { Conflict, DropReason } from './types.ts';
+import type { PendingEdit } from '../local/outbox.ts';
+import type { Effect } from '../local/replica.ts';
+import type { Conflict, DropReason } from '../types.ts';
 
 /** Finds where my edit replaced or deleted a value that I had not seen. */
 export function findOverwrite(
