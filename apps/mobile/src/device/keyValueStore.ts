@@ -3,12 +3,13 @@ import { openDatabaseSync } from 'expo-sqlite';
 import type { KeyValueStore } from '../sync/ports.ts';
 
 /**
- * `expo-sqlite/kv-store` waits for the flash memory at every write, on the thread that also
- * schedules the notes. With a write-ahead log a write does not wait, and still outlives the app.
+ * A write waits for the flash memory, so that an offline edit outlives a power cut, and it does so on
+ * the thread that schedules the notes. With a write-ahead log it waits once, where
+ * `expo-sqlite/kv-store` would wait several times.
  */
 const SET_UP = `
   pragma journal_mode = wal;
-  pragma synchronous = normal;
+  pragma synchronous = full;
   create table if not exists items (key text primary key, value text not null);
 `;
 
