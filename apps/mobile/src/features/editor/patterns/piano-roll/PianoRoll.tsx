@@ -18,7 +18,8 @@ import { noteBox } from './rollGeometry.ts';
 import { RollLanes } from './RollLanes.tsx';
 import { NotesOutOfView, RollNotes } from './RollNotes.tsx';
 import { RollPlayhead } from './RollPlayhead.tsx';
-import { rollStroke } from './rollStrokes.ts';
+import { pulledLength, rollStroke } from './rollStrokes.ts';
+import { useRollPages } from './useRollPages.ts';
 import { useRollScroll } from './useRollScroll.ts';
 import { useRollView } from './useRollView.ts';
 
@@ -30,6 +31,7 @@ export function PianoRoll({ track }: { track: PatternTrack }): ReactNode {
   const [size, onLayout] = useMeasuredSize();
   const { view, scrollTo } = useRollView(track, size);
   const scroll = useRollScroll(view, scrollTo);
+  const pages = useRollPages(instrumentTool, track.patternSteps, size.width);
   const { grid, page } = view;
   const { sampler } = track;
 
@@ -45,9 +47,8 @@ export function PianoRoll({ track }: { track: PatternTrack }): ReactNode {
 
   /** The next note is as long as the last one that was stretched. */
   function rememberLength(changes: readonly Change[]): void {
-    const stretched = changes.find(({ op }) => op === 'update' || instrumentTool === 'chord');
-    const pulledSteps = stretched?.fields.lengthSteps;
-    if (typeof pulledSteps === 'number') choose({ lengthSteps: pulledSteps });
+    const pulledSteps = pulledLength(instrumentTool, changes);
+    if (pulledSteps !== undefined) choose({ lengthSteps: pulledSteps });
   }
 
   return (
@@ -58,6 +59,7 @@ export function PianoRoll({ track }: { track: PatternTrack }): ReactNode {
         track={track}
         grid={grid}
         tool={tool}
+        pages={pages}
         nameOf={nameOf}
         onDragged={rememberLength}
         onLayout={onLayout}

@@ -90,6 +90,12 @@ describe('dragging the end of a note', () => {
     expect(notes.map(({ lengthSteps }) => lengthSteps)).toEqual([3, 1]);
   });
 
+  test('carries it on to the next page', () => {
+    const notes = draw(songWith(note(6)), 'draw', [at(6, C_ROW), at(7, C_ROW), at(11, C_ROW)]);
+
+    expect(notes).toMatchObject([{ step: 6, lengthSteps: 6 }]);
+  });
+
   test('works on a note that began on the page before', () => {
     const notes = draw(songWith(note(6, 3)), 'draw', [at(0, C_ROW), at(3, C_ROW)], {
       firstStep: 8,

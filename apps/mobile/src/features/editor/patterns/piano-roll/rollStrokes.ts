@@ -35,6 +35,19 @@ export function rollStroke(setting: Setting, path: Path): Change[] {
   }
 }
 
+/** The length that a stroke gives its notes, if it is one that pulls their end. */
+export function pulledLength(tool: InstrumentTool, changes: readonly Change[]): number | undefined {
+  const pulled = changes.find(({ op }) => op === 'update' || tool === 'chord');
+  const lengthSteps = pulled?.fields.lengthSteps;
+
+  return typeof lengthSteps === 'number' ? lengthSteps : undefined;
+}
+
+/** It lies beyond the grid once a page has turned under the finger. */
+function stepReached(grid: Grid, path: Path): number {
+  return grid.cellOf(Math.floor(endOf(path).x / grid.cellSize.width), 0).step;
+}
+
 /** A drag that sets off sideways from a note's last cell, where its end has somewhere to go. */
 function pullsEnd({ track, grid }: Setting, note: Note, [start, next]: Path): boolean {
   const end = endStep(track, note);
@@ -49,7 +62,7 @@ function pullsEnd({ track, grid }: Setting, note: Note, [start, next]: Path): bo
 }
 
 function stretch({ track, grid }: Setting, notes: readonly Note[], path: Path): Change[] {
-  const lastStep = cellAt(grid, endOf(path)).step;
+  const lastStep = stepReached(grid, path);
 
   return notes.map((note) =>
     updateNote(note, { lengthSteps: fitLength(track, note, lastStep + 1 - note.step) }),
@@ -67,7 +80,7 @@ function pulledVelocity(grid: Grid, note: Note, path: Path): number {
 /** A drag holds the new chord for as far as it goes. */
 function addChord({ track, grid, lengthSteps, chordShape }: Setting, path: Path): Change[] {
   const { step, pitch: lowest } = cellAt(grid, path[0]);
-  const draggedSteps = cellAt(grid, endOf(path)).step + 1 - step;
+  const draggedSteps = stepReached(grid, path) + 1 - step;
   const wantedSteps = path.length === 1 ? lengthSteps : draggedSteps;
 
   return chordPitches(track.sampler, lowest, chordShape).map((pitch) =>

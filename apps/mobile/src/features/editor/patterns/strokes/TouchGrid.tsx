@@ -6,6 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { noteCovering, type Cell, type PatternTrack } from '../patternTrack.ts';
 import { CellTarget } from './CellTarget.tsx';
 import { cellAt, cellCentres, type Grid } from './grid.ts';
+import type { Pages } from './turningPages.ts';
 import { useGridTouch, type Tool } from './useGridTouch.ts';
 
 /** A finger that moves less than this is still tapping or holding. */
@@ -16,6 +17,8 @@ interface Props {
   track: PatternTrack;
   grid: Grid;
   tool: Tool;
+  /** Given where a drag can go on to another page. */
+  pages?: Pages;
   /** What a screen reader calls a cell. */
   nameOf: (cell: Cell) => string;
   onDragged?: (changes: readonly Change[]) => void;
@@ -27,8 +30,8 @@ interface Props {
 
 /** Takes the taps, drags and holds of the drum grid and the piano roll. */
 export function TouchGrid(props: Props): ReactNode {
-  const { track, grid, tool, nameOf, onDragged, onLayout, children, testID } = props;
-  const touch = useGridTouch(track, grid, tool);
+  const { track, grid, tool, pages, nameOf, onDragged, onLayout, children, testID } = props;
+  const touch = useGridTouch(track, grid, tool, pages);
 
   function release(): void {
     const changes = touch.release();

@@ -14,8 +14,9 @@ export interface Brush {
   /** Makes a whole edit at once, as a tap does. */
   dab: (stroke: Stroke, point: Point) => void;
   press: (stroke: Stroke, point: Point) => void;
-  move: (point: Point) => void;
-  /** Makes one edit of all that was drawn since `press`, and returns its changes. */
+  /** Returns the changes of all that was drawn since `press`. */
+  move: (point: Point) => readonly Change[];
+  /** Makes one edit of those changes, and returns them. */
   release: () => readonly Change[];
   cancel: () => void;
 }
@@ -56,17 +57,18 @@ export function createBrush({ openSong, player, haptics }: Dependencies): Brush 
     },
 
     move(point) {
-      if (!drawing) return;
+      if (!drawing) return [];
 
       const { stroke, changes: earlier } = drawing;
       const path: Path = [...drawing.path, point];
       const changes = stroke(path);
       drawing = { stroke, path, changes };
-      if (isEqual(changes, earlier)) return;
+      if (isEqual(changes, earlier)) return changes;
 
       const reached = new Set(earlier.map(({ entityId }) => entityId));
       openSong.draft(changes);
       giveFeedback(changes.filter(({ entityId }) => !reached.has(entityId)));
+      return changes;
     },
 
     release() {

@@ -8,6 +8,7 @@ import { useEditor } from '../../useEditor.ts';
 import { noteCovering, patternTrack, placeOf, type PatternTrack } from '../patternTrack.ts';
 import { createBrush, type Brush, type Stroke } from './createBrush.ts';
 import { cellAt, type Grid, type Path, type Point } from './grid.ts';
+import { turningPages, type Pages } from './turningPages.ts';
 
 /** What the chosen tool makes of a finger's path. */
 export type Tool = (track: PatternTrack, path: Path) => Change[];
@@ -24,16 +25,17 @@ export function useGridTouch(
   { pattern, samplerId }: TrackPlace,
   grid: Grid,
   tool: Tool,
+  pages?: Pages,
 ): GridTouch {
   const navigation = useNavigation();
   const { haptics } = useServices();
   const { openSong } = useEditor();
   const player = usePlayer();
 
-  const brush = useMemo(
-    () => createBrush({ openSong, player, haptics }),
-    [openSong, player, haptics],
-  );
+  const brush = useMemo(() => {
+    const plain = createBrush({ openSong, player, haptics });
+    return pages ? turningPages(plain, pages) : plain;
+  }, [openSong, player, haptics, pages]);
   useEffect(() => brush.cancel, [brush]);
 
   return useMemo(() => {
