@@ -58,6 +58,13 @@ export function patternSteps(song: Song, pattern: number): number {
   return patternLength(song, pattern) * STEPS_PER_MEASURE;
 }
 
+/** Of every track, with those that a shortened pattern hides. */
+export function notesOfPattern(song: Song, pattern: number): Note[] {
+  return [...song.samplers.keys()].flatMap((samplerId) => [
+    ...trackOf(song, { pattern, samplerId }).values(),
+  ]);
+}
+
 export function hasNotes(song: Song, pattern: number): boolean {
   return [...song.samplers.keys()].some((samplerId) =>
     song.tracks.has(trackKey({ pattern, samplerId })),

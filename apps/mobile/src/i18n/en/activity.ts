@@ -13,10 +13,13 @@ export const activity = {
     rename: 'renamed the song to “{{title}}”',
     setSong: 'set the {{field}} to {{value}}',
     changeSong: 'changed the song’s settings',
-    setLength: 'made pattern {{pattern}} last {{length}}',
+    setLength: 'set pattern {{pattern}} to {{length}}',
+    duplicatePattern: 'duplicated pattern {{original}} as {{pattern}}',
+    clearPattern: 'cleared pattern {{pattern}}',
 
     addTrack: 'added {{track}}',
     deleteTrack: 'deleted {{track}}',
+    clearTrack: 'cleared {{track}}',
     swapSound: 'swapped {{previous}} for {{track}}',
     setScale: 'put {{track}} in {{scale}}',
     setTrack: 'set {{track}} {{field}} to {{value}}',
@@ -43,7 +46,7 @@ export const activity = {
 
     addSlot: 'added {{slot}} to the arrangement',
     removeSlot: 'took {{slot}} out of the arrangement',
-    moveSlot: 'moved {{slot}} in the arrangement',
+    moveSlot: 'moved {{slot}} to slot {{number}}',
     replaceSlot: 'put {{slot}} in place of {{previous}}',
     slotMute: { on: 'dropped {{track}} from a slot', off: 'brought {{track}} back into a slot' },
     rearrange: 'rearranged the song',
@@ -59,6 +62,7 @@ export const activity = {
 
   facts: {
     was: 'was {{value}}',
+    wasCalled: 'was “{{title}}”',
     undo: 'undo',
     patterns: 'patterns {{patterns}}',
     arranger: 'Arranger',
@@ -93,7 +97,7 @@ export const activity = {
     reverbSend: 'reverb',
     lengthSteps: 'length',
     velocity: 'velocity',
-    pitchOffset: 'pitch',
+    pitchOffset: 'pitch offset',
     roll: 'roll',
   },
 
@@ -147,7 +151,7 @@ export const activity = {
     notes_other: '{{count}} notes',
     save: 'Save a version',
     name: 'Name',
-    nameInvalid: 'Enter a name of up to {{max}} characters.',
+    nameInvalid: 'Enter a name of 1 to {{max}} characters.',
     waitForSync:
       'Your latest edits are still on their way. Save the version once they have synced.',
     saved: 'Version saved',

@@ -6,6 +6,7 @@ import { useMemo } from 'react';
 import { useAccount } from '../../../account/useAccount.ts';
 import { listActivity } from '../../../api/history.ts';
 import { orThrow } from '../../../api/orThrow.ts';
+import { useSongState } from '../../../studio/useSong.ts';
 import type { OpenSong } from '../../../sync/types.ts';
 import { describeActivity, type DescribedEntry } from '../sentences/describeActivity.ts';
 import { useWording } from '../sentences/useWording.ts';
@@ -44,7 +45,8 @@ export function useActivity(openSong: OpenSong): Activity {
     [data],
   );
   const wording = useWording(openSong, sampleIds);
-  const entries = useMemo(() => describeActivity(wording, data), [wording, data]);
+  const song = useSongState(openSong, ({ savedSong }) => savedSong);
+  const entries = useMemo(() => describeActivity(wording, song, data), [wording, song, data]);
 
   const mentioned = entries.flatMap(({ sampler }) => sampler ?? []).reverse();
   const samplers = new Map(

@@ -34,6 +34,10 @@ import type { Wording } from './wording.ts';
 
 const SLOT = numberedId(1);
 const CLAP_SOUND = numberedId(2);
+const COPY_TO_PATTERN_3 = [
+  createNote(kickAt(0, 3), { attack: 10 }),
+  createNote({ ...bassAt(0, 40), pattern: 3 }),
+];
 
 /** Makes the edits one after another, and describes them, oldest first. */
 function describeEdits(
@@ -45,6 +49,7 @@ function describeEdits(
     createNote(kickAt(0), { attack: 10 }),
     createNote(bassAt(0, 40)),
     createSlot(SLOT, { pattern: 1, position: 'a0' }),
+    createSlot(numberedId(4), { pattern: 2, position: 'a1' }),
   );
   const entries = edits.map((changes, version): ActivityEntry => {
     const { song: after, applied } = edit(song, changes);
@@ -70,24 +75,25 @@ function describeEdits(
     trackName: ({ kind, sampleId }) =>
       sampleId === CLAP_SOUND ? 'Clap' : { drum: 'Kick', instrument: 'Bass' }[kind],
   };
-  return describeActivity(wording, entries.reverse()).reverse();
+  return describeActivity(wording, song, entries.reverse()).reverse();
 }
 
 it.each<[string, string, Change[]]>([
   ['added a note to Kick', 'ha aggiunto una nota a Kick', [createNote(kickAt(4, 2))]],
   [
-    'removed 2 notes from 2 tracks',
-    'ha tolto 2 note da 2 tracce',
+    'cleared pattern 1',
+    'ha svuotato il pattern 1',
     [deleteNote(kickAt(0)), deleteNote(bassAt(0, 40))],
   ],
+  ['duplicated pattern 1 as 3', 'ha duplicato il pattern 1 nel pattern 3', COPY_TO_PATTERN_3],
   [
     'changed a note’s attack to 200 ms',
-    'ha portato l’attacco di una nota a 200 ms',
+    'ha impostato l’attack di una nota su 200 ms',
     [updateNote(kickAt(0), { attack: 200 })],
   ],
   [
     'reset a note to its sampler',
-    'ha riportato una nota ai valori del campionatore',
+    'ha riportato una nota ai valori del sampler',
     [updateNote(kickAt(0), NO_OVERRIDES)],
   ],
   [
@@ -108,21 +114,21 @@ it.each<[string, string, Change[]]>([
   ],
   [
     'set Kick reverb to 40%',
-    'ha portato il riverbero di Kick a 40%',
+    'ha impostato il riverbero di Kick su 40%',
     [updateSampler(KICK, { reverbSend: 0.4 })],
   ],
-  ['muted Bass', 'ha messo in mute Bass', [updateSampler(BASS, { muted: true })]],
+  ['muted Bass', 'ha silenziato Bass', [updateSampler(BASS, { muted: true })]],
   ['put Bass in C dorian', 'ha messo Bass in Do dorico', [updateSampler(BASS, { mode: 'dorian' })]],
-  ['set the tempo to 92 BPM', 'ha portato il tempo a 92 BPM', [updateSong(SONG_ID, { bpm: 92 })]],
   [
-    'made pattern 2 last 4 measures',
-    'ha portato il pattern 2 a 4 battute',
-    [setPatternLength(2, 4)],
+    'set the tempo to 92 BPM',
+    'ha impostato il tempo su 92 BPM',
+    [updateSong(SONG_ID, { bpm: 92 })],
   ],
+  ['set pattern 2 to 4 measures', 'ha portato il pattern 2 a 4 battute', [setPatternLength(2, 4)]],
   [
-    'moved pattern 1 in the arrangement',
-    'ha spostato il pattern 1 nell’arrangiamento',
-    [updateSlot(SLOT, { position: 'a1' })],
+    'moved pattern 1 to slot 2',
+    'ha spostato il pattern 1 nello slot 2',
+    [updateSlot(SLOT, { position: 'a2' })],
   ],
   [
     'put a rest in place of pattern 1',
@@ -156,6 +162,45 @@ it('calls a track what it was called at the time', () => {
     'swapped Kick for Clap',
     'deleted Clap',
   ]);
+});
+
+it('knows a pattern for a copy after both have changed', () => {
+  const [entry] = describeEdits('en', [
+    COPY_TO_PATTERN_3,
+    [createNote(kickAt(4, 3))],
+    [deleteNote(kickAt(0))],
+  ]);
+
+  expect(entry?.phrase).toBe('duplicated pattern 1 as 3');
+});
+
+it('does not call a pattern a copy if one note sounds different', () => {
+  const [, entry] = describeEdits('en', [
+    [updateNote(kickAt(0), { velocity: 50 })],
+    COPY_TO_PATTERN_3,
+  ]);
+
+  expect(entry?.phrase).toBe('added 2 notes to 2 tracks');
+});
+
+it('says that a track was cleared, even if it has been filled again', () => {
+  const [, entry] = describeEdits('en', [
+    [createNote(kickAt(4))],
+    [deleteNote(kickAt(0)), deleteNote(kickAt(4))],
+    [createNote(kickAt(8))],
+  ]);
+
+  expect(entry?.phrase).toBe('cleared Kick');
+});
+
+it('does not call a pattern cleared while a note is left in it', () => {
+  const [, entry] = describeEdits('en', [
+    [createNote(kickAt(4))],
+    [deleteNote(kickAt(0)), deleteNote(bassAt(0, 40))],
+    [deleteNote(kickAt(4))],
+  ]);
+
+  expect(entry?.phrase).toBe('removed 2 notes from 2 tracks');
 });
 
 it('counts all the notes of an edit that the server cut short', () => {

@@ -1,5 +1,5 @@
 import type { ActivityEntry } from '@stepjam/core/api/history';
-import { applyChanges, emptySong, invert, type Sampler, type Song } from '@stepjam/core/song';
+import { applyChanges, invert, type Sampler, type Song } from '@stepjam/core/song';
 
 import { describeEdit } from './describeEdit.ts';
 import type { Description, Wording } from './wording.ts';
@@ -7,33 +7,36 @@ import type { Description, Wording } from './wording.ts';
 export type DescribedEntry = ActivityEntry & Description & { sampler: Sampler | undefined };
 
 /**
- * Describes entries, newest first. It winds the samplers and slots back as it goes, so that a track
- * is called what it was called at the time, even if it has since been swapped or deleted.
+ * Describes entries, newest first. It winds the song back as it goes, so that a track is called what
+ * it was called at the time, and a pattern is known for a copy even if it has changed since.
  */
 export function describeActivity(
   wording: Wording,
+  song: Song,
   entries: readonly ActivityEntry[],
 ): DescribedEntry[] {
-  let after: Song = {
-    ...emptySong('', { title: '' }),
-    samplers: wording.samplers,
-    slots: wording.slots,
-  };
+  let after = song;
+  let knowsAllNotes = true;
 
   return entries.map((entry) => {
     const before = windBack(after, entry);
     const samplers = new Map([...before.samplers, ...after.samplers]);
-    const description = describeEdit({ ...wording, samplers, slots: after.slots }, entry);
+    const songAfter = knowsAllNotes ? after : undefined;
+    const description = describeEdit(
+      { ...wording, samplers, slots: after.slots, songAfter },
+      entry,
+    );
 
     after = before;
+    // An edit that was cut short cannot be wound back whole.
+    if (entry.changes.length < entry.changeCount) knowsAllNotes = false;
+
     return { ...entry, ...description, sampler: samplers.get(description.place.samplerId ?? '') };
   });
 }
 
 function windBack(song: Song, { changes }: ActivityEntry): Song {
-  const named = changes.filter(({ entity }) => entity === 'sampler' || entity === 'slot');
-
-  return applyChanges(song, invert(named))
+  return applyChanges(song, invert(changes))
     .map((result) => result.song)
     .unwrapOr(song);
 }

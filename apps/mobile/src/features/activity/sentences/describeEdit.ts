@@ -2,6 +2,7 @@ import type { ActivityEntry } from '@stepjam/core/api/history';
 import type { AppliedChange } from '@stepjam/core/song';
 
 import { describeNotes } from './describeNotes.ts';
+import { describePattern } from './describePattern.ts';
 import { describeSamplers } from './describeSamplers.ts';
 import { describeSlots } from './describeSlots.ts';
 import { describeSetting, type Description, type Wording } from './wording.ts';
@@ -32,7 +33,12 @@ function describeChanges(wording: Wording, { changes, changeCount }: Edit): Desc
   const resize = to('pattern').find(({ op }) => op === 'update');
 
   if (samplers.length > 0) return describeSamplers(wording, samplers);
-  if (notes.length > 0) return describeNotes(wording, notes, changeCount - changes.length);
+  if (notes.length > 0) {
+    const omittedCount = changeCount - changes.length;
+    return (
+      describePattern(wording, notes, omittedCount) ?? describeNotes(wording, notes, omittedCount)
+    );
+  }
   if (slots.length > 0) return describeSlots(wording, slots);
   if (resize) return describeResize(wording, resize);
   if (settings) return describeSongSettings(wording, settings);
@@ -55,7 +61,7 @@ function describeSongSettings(wording: Wording, change: AppliedChange): Descript
   const { fields, previous } = change;
 
   if ('title' in fields) {
-    const was = t('facts.was', { value: `“${previous.title}”` });
+    const was = t('facts.wasCalled', { title: previous.title });
     return { phrase: t('did.rename', { title: fields.title }), facts: [was], place: {} };
   }
 

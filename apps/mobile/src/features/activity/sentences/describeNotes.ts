@@ -78,7 +78,7 @@ function transpositionOf(removed: NotePlace[], added: NotePlace[]): number | und
   return sole(intervals);
 }
 
-function placesOf(changes: AppliedChange[]): NotePlace[] {
+export function placesOf(changes: AppliedChange[]): NotePlace[] {
   const places = changes.flatMap(({ entityId }) => parseNoteKey(entityId) ?? []);
   return places.sort((a, b) => cellKey(a) - cellKey(b));
 }

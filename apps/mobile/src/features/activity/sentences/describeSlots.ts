@@ -33,8 +33,17 @@ function phraseSlotChange(
       previous: nameSlot(previous.pattern),
     });
   }
-  if ('position' in fields)
-    return t('did.moveSlot', { slot: nameSlot(slots.get(entityId)?.pattern) });
+
+  const { position } = fields;
+  if (typeof position === 'string') {
+    const earlier = [...slots.values()].filter(
+      (slot) => slot.id !== entityId && slot.position < position,
+    );
+    return t('did.moveSlot', {
+      slot: nameSlot(slots.get(entityId)?.pattern),
+      number: earlier.length + 1,
+    });
+  }
 
   const samplerIds = Object.keys(fields).flatMap((name) => parseMuteField(name) ?? []);
   const isMuted = Object.values(fields).includes(true);

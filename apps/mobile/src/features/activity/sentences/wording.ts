@@ -10,6 +10,8 @@ export type Translate = TFunction<['activity', 'music']>;
 
 /** What it takes to put an edit into words. */
 export interface Wording extends Pick<Song, 'samplers' | 'slots'> {
+  /** The song as the edit left it, where that is known. */
+  songAfter?: Song;
   t: Translate;
   formatField: FormatField;
   scaleName: NoteNames['scaleName'];

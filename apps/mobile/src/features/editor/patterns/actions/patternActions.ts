@@ -1,11 +1,11 @@
 import {
   deleteNote,
   hasNotes,
+  notesOfPattern,
   PATTERN_NUMBERS,
   patternLength,
   patternSteps,
   setPatternLength,
-  trackOf,
   type Change,
   type Note,
   type Song,
@@ -14,14 +14,8 @@ import {
 import { stepsOf } from '../../stepSpan.ts';
 import { recreateNote } from './recreateNote.ts';
 
-function notesOf(song: Song, pattern: number): Note[] {
-  return [...song.samplers.keys()].flatMap((samplerId) => [
-    ...trackOf(song, { pattern, samplerId }).values(),
-  ]);
-}
-
 export function clearPattern(song: Song, pattern: number): Change[] {
-  return notesOf(song, pattern).map(deleteNote);
+  return notesOfPattern(song, pattern).map(deleteNote);
 }
 
 /** The first empty pattern after this one, or failing that, before it. */
@@ -33,19 +27,19 @@ export function nextEmptyPattern(song: Song, pattern: number): number | undefine
 export function duplicatePattern(song: Song, from: number, to: number): Change[] {
   return [
     setPatternLength(to, patternLength(song, from)),
-    ...notesOf(song, from).map((note) => recreateNote({ ...note, pattern: to })),
+    ...notesOfPattern(song, from).map((note) => recreateNote({ ...note, pattern: to })),
   ];
 }
 
 /** The notes past the end of a pattern that has been shortened. */
 export function hiddenNotes(song: Song, pattern: number): Note[] {
   const stepCount = patternSteps(song, pattern);
-  return notesOf(song, pattern).filter(({ step }) => step >= stepCount);
+  return notesOfPattern(song, pattern).filter(({ step }) => step >= stepCount);
 }
 
 /** Fills a lengthened pattern with repeats, unless hidden notes have come back into the new part. */
 export function repeatNotes(song: Song, pattern: number, oldSteps: number): Change[] {
-  const notes = notesOf(song, pattern);
+  const notes = notesOfPattern(song, pattern);
   if (notes.some(({ step }) => step >= oldSteps)) return [];
 
   const newPart = { firstStep: oldSteps, stepCount: patternSteps(song, pattern) - oldSteps };
