@@ -23,6 +23,8 @@ const BAR: BottomTabNavigationOptions = {
   tabBarInactiveTintColor: colors.quiet,
   tabBarIconStyle: { height: size.icon },
   tabBarLabelStyle: typography.caption,
+  // The bar's height is fixed, so on Android large text would be cut in half.
+  tabBarAllowFontScaling: false,
 };
 
 export function Tabs(): ReactNode {

@@ -9,7 +9,7 @@ test.each([
   [-5, 'just now', 'adesso'],
   [0.9, 'just now', 'adesso'],
   [59, '59 min ago', '59 min fa'],
-  [60, '1 h ago', '1 h fa'],
+  [60, '1 h ago', 'un’ora fa'],
   [DAY_MINUTES, 'yesterday', 'ieri'],
   [3 * DAY_MINUTES, '3 days ago', '3 giorni fa'],
   [7 * DAY_MINUTES, 'last week', 'una settimana fa'],

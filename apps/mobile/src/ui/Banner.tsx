@@ -8,7 +8,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Action } from './action.ts';
 import { AlertText } from './AlertText.tsx';
 import { Button } from './Button.tsx';
-import { colors, radius, space } from './theme.ts';
+import { colors, COMPACT_FONT_SCALE, MAX_FONT_SCALE, radius, space } from './theme.ts';
 
 const TONES = {
   info: { Icon: Info, color: colors.quiet },
@@ -21,18 +21,32 @@ interface Props {
   message: string;
   tone?: keyof typeof TONES;
   action?: Action;
+  /** Holds back large text, on a screen that cannot scroll. */
+  compact?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
 /** A notice that stays for as long as it is true. */
-export function Banner({ message, tone = 'info', action, style, testID }: Props): ReactNode {
+export function Banner({
+  message,
+  tone = 'info',
+  action,
+  compact = false,
+  style,
+  testID,
+}: Props): ReactNode {
   const { Icon, color } = TONES[tone];
 
   return (
     <View testID={testID} style={[styles.banner, style]}>
       <Icon color={color} size={18} />
-      <AlertText style={styles.message}>{message}</AlertText>
+      <AlertText
+        maxFontSizeMultiplier={compact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+        style={styles.message}
+      >
+        {message}
+      </AlertText>
       {action && <Button variant="link" compact {...action} />}
     </View>
   );

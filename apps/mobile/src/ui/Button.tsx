@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Text } from './Text.tsx';
-import { colors, radius, size, space } from './theme.ts';
+import { colors, COMPACT_FONT_SCALE, MAX_FONT_SCALE, radius, size, space } from './theme.ts';
 import { Touchable, type TouchableProps } from './Touchable.tsx';
 
 const VARIANTS = {
@@ -46,7 +46,12 @@ export function Button({
     >
       {busy && <ActivityIndicator color={colors[ink]} />}
       {!busy && Icon && <Icon color={colors[ink]} size={compact ? size.smallIcon : 18} />}
-      <Text variant={compact ? 'label' : 'strong'} color={ink} style={styles.label}>
+      <Text
+        variant={compact ? 'label' : 'strong'}
+        color={ink}
+        maxFontSizeMultiplier={compact ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Action } from './action.ts';
 import { Button } from './Button.tsx';
@@ -27,7 +27,13 @@ export function EmptyState({
   testID,
 }: Props): ReactNode {
   return (
-    <View testID={testID} style={styles.state}>
+    // It scrolls, so that large text cannot push its button out of reach.
+    <ScrollView
+      testID={testID}
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.state}
+    >
       {picture}
       {Icon && (
         <View style={styles.tile}>
@@ -45,7 +51,7 @@ export function EmptyState({
         )}
       </View>
       {action && <Button variant="primary" style={styles.action} {...action} />}
-    </View>
+    </ScrollView>
   );
 }
 

@@ -7,11 +7,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton.tsx';
 import { Text } from './Text.tsx';
-import { COMPACT_FONT_SCALE, space } from './theme.ts';
+import { COMPACT_FONT_SCALE, size, space } from './theme.ts';
 
 interface Props {
   title: string;
-  /** An element under the title, such as the sync status. */
+  /** A string is set as quiet text; an element, such as the sync status, is shown as it is. */
   subtitle?: ReactNode;
   /** Both go back. `close` suits a task that is finished or abandoned. */
   leading?: 'back' | 'close';
@@ -40,7 +40,18 @@ export function Header({ title, subtitle, leading = 'back', children }: Props): 
         >
           {title}
         </Text>
-        {subtitle}
+        {typeof subtitle === 'string' ? (
+          <Text
+            variant="caption"
+            color="quiet"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle
+        )}
       </View>
       {children}
     </View>
@@ -48,6 +59,11 @@ export function Header({ title, subtitle, leading = 'back', children }: Props): 
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
+  header: {
+    minHeight: size.header,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: space.xs,
+  },
   titles: { flex: 1, paddingRight: space.sm },
 });

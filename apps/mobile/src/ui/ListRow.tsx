@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text.tsx';
-import { type ColorName, colors, size, space } from './theme.ts';
+import { type ColorName, colors, COMPACT_FONT_SCALE, size, space } from './theme.ts';
 import { Touchable, type TouchableProps } from './Touchable.tsx';
 
 interface Props extends Omit<TouchableProps, 'children'> {
@@ -15,6 +15,8 @@ interface Props extends Omit<TouchableProps, 'children'> {
   color?: ColorName;
   icon?: LucideIcon;
   leading?: ReactNode;
+  /** The present choice, in a row that changes it. */
+  value?: string;
   /** Shown at the end, as part of the row. */
   trailing?: ReactNode;
   chevron?: boolean;
@@ -28,6 +30,7 @@ export function ListRow({
   color = 'text',
   icon: Icon,
   leading,
+  value,
   trailing,
   chevron = false,
   actions,
@@ -48,6 +51,11 @@ export function ListRow({
           subtitle
         )}
       </View>
+      {value !== undefined && (
+        <Text color="quiet" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {value}
+        </Text>
+      )}
       {trailing}
       {chevron && <ChevronRight color={colors.quiet} size={18} />}
     </>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, TextInput, View, type ViewStyle } from 'react-native';
 
 import { IconButton } from './IconButton.tsx';
-import { colors, radius, size, space, typography } from './theme.ts';
+import { colors, MAX_FONT_SCALE, radius, size, space, typography } from './theme.ts';
 
 interface Props {
   /** Both the placeholder and the accessible name. */
@@ -33,7 +33,7 @@ export function SearchField({ label, value, onChangeText, style, ...props }: Pro
         autoCorrect={false}
         returnKeyType="search"
         keyboardAppearance="dark"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.quiet}
         cursorColor={colors.accent}
         style={styles.input}

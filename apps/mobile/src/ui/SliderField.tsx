@@ -59,6 +59,7 @@ export function SliderField({
         <IconButton
           icon={Minus}
           label={t('decrease', { name: label })}
+          disabled={value <= range.min}
           style={styles.nudge}
           onPress={() => commit(value - 1)}
         />
@@ -74,6 +75,7 @@ export function SliderField({
         <IconButton
           icon={Plus}
           label={t('increase', { name: label })}
+          disabled={value >= range.max}
           style={styles.nudge}
           onPress={() => commit(value + 1)}
         />

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Slider, type SliderProps } from './Slider.tsx';
 import { Text } from './Text.tsx';
-import { colors, COMPACT_FONT_SCALE } from './theme.ts';
+import { colors, COMPACT_FONT_SCALE, size } from './theme.ts';
+import { useCompactFontScale } from './useCompactFontScale.ts';
 
 interface Props extends SliderProps {
   /** A shorter name to show, where the screen already says whose control this is. */
@@ -14,6 +15,8 @@ interface Props extends SliderProps {
 
 /** A slider between its name and its value. */
 export function SliderRow({ title, inherited = false, color, ...slider }: Props): ReactNode {
+  const nameWidth = size.sliderName * useCompactFontScale();
+
   return (
     <View style={styles.row}>
       <Text
@@ -22,7 +25,7 @@ export function SliderRow({ title, inherited = false, color, ...slider }: Props)
         color="quiet"
         numberOfLines={2}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.title}
+        style={{ width: nameWidth }}
       >
         {title ?? slider.label}
       </Text>
@@ -42,6 +45,5 @@ export function SliderRow({ title, inherited = false, color, ...slider }: Props)
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  title: { width: 88 },
   value: { width: 62, textAlign: 'right' },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
-import { type ColorName, colors, typography } from './theme.ts';
+import { type ColorName, colors, MAX_FONT_SCALE, typography } from './theme.ts';
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -11,7 +11,7 @@ interface Props extends TextProps {
 export function Text({ variant = 'body', color = 'text', style, ...props }: Props): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[styles.text, typography[variant], { color: colors[color] }, style]}
       {...props}
     />

@@ -24,6 +24,17 @@ test.each(INKS)('%s text meets WCAG AA on every ground', (ink) => {
   expect(Math.min(...GROUNDS.map((ground) => contrast(colors[ink], ground)))).toBeGreaterThan(4.5);
 });
 
+test.each(['accent', 'text'] as const)(
+  'dark text meets WCAG AA on a control filled with %s',
+  (fill) => {
+    expect(contrast(colors[fill], colors.ground)).toBeGreaterThan(4.5);
+  },
+);
+
+test.each(['ground', 'panel', 'raised'] as const)('faint shapes meet WCAG AA on %s', (ground) => {
+  expect(contrast(colors.faint, colors[ground])).toBeGreaterThan(3);
+});
+
 test.each(SLOTS)('dark text meets WCAG AA on track colour %d', (slot) => {
   expect(contrast(trackColor({ kind: 'drum', slot }), colors.ground)).toBeGreaterThan(4.5);
 });

@@ -41,8 +41,11 @@ export const radius = { sm: 6, md: 10, lg: 14, sheet: 20, round: 999 } as const;
 export const size = {
   /** The smallest side of anything that a thumb must hit. */
   touch: 44,
+  header: 48,
   icon: 22,
   smallIcon: 16,
+  /** The column of names beside a stack of sliders. */
+  sliderName: 88,
   /** Lists, forms and sheets stop growing here, on a tablet. */
   column: 640,
 } as const;
@@ -60,5 +63,7 @@ export const typography = {
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
 } as const satisfies Record<string, TextStyle>;
 
-/** How far the system's large text may grow a label inside a control that shares its row. */
+/** How far the system's large text may grow ours. */
+export const MAX_FONT_SCALE = 2;
+/** The same, for a label inside a control that shares its row. */
 export const COMPACT_FONT_SCALE = 1.3;

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
 
 import type { Action } from './action.ts';
 import { Button } from './Button.tsx';
-import { colors, radius, space, typography } from './theme.ts';
+import { colors, radius, size, space, typography } from './theme.ts';
 
 const GLANCE_MS = 3000;
 const READ_AND_ACT_MS = 8000;
@@ -34,11 +35,15 @@ export function showToast(message: string, { tone = 'info', action }: ToastOptio
   });
 }
 
+/** Toasts hang below the header, where they hide neither the way back nor the transport. */
 export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+
   return (
     <Toaster
       theme="dark"
       position="top-center"
+      offset={insets.top + size.header}
       ToasterOverlayWrapper={Platform.OS === 'ios' ? AboveModals : undefined}
       toastOptions={{ style: styles.toast, titleStyle: styles.title }}
     />

@@ -7,7 +7,6 @@ import { useAccount } from '../../account/useAccount.ts';
 import { useSession } from '../../account/useSession.ts';
 import { ListRow } from '../../ui/ListRow.tsx';
 import { usePrompts } from '../../ui/prompts/PromptHost.tsx';
-import { Text } from '../../ui/Text.tsx';
 
 /** Each in its own words, for someone who cannot read the present one. */
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', it: 'Italiano' };
@@ -30,7 +29,7 @@ export function LanguageRow(): ReactNode {
       chevron
       icon={Languages}
       title={t('language')}
-      trailing={<Text color="quiet">{LANGUAGE_NAMES[user.language]}</Text>}
+      value={LANGUAGE_NAMES[user.language]}
       onPress={() => openMenu({ title: t('language'), items })}
     />
   );

@@ -141,7 +141,7 @@ describe('an offline edit', () => {
   test('that replaced a newer value gets a toast, which leads to putting that back', async () => {
     const { friend, phone, songId, savedSong } = await openBeatWithFriend();
     phone.goOffline();
-    for (const control of ['BPM', 'Slower', 'Close']) await tap(control);
+    for (const control of ['BPM', 'Decrease Tempo', 'Close']) await tap(control);
     await screen.findByText('Pending sync · 1');
     await friend.edit(songId, [updateSong(songId, { bpm: 92 })]);
 

@@ -118,8 +118,8 @@ describe('the transport', () => {
     const { savedSong } = await openBeat();
 
     await tap('BPM');
-    await tap('Slower');
-    await tap('More swing');
+    await tap('Decrease Tempo');
+    await tap('Increase Swing');
 
     await waitFor(async () => expect(await savedSong()).toMatchObject({ bpm: 119, swing: 1 }));
   });

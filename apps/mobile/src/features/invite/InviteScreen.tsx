@@ -7,7 +7,6 @@ import { useOpenSong } from '../../studio/useOpenSong.ts';
 import { useSong } from '../../studio/useSong.ts';
 import { Header } from '../../ui/Header.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { Text } from '../../ui/Text.tsx';
 import { space } from '../../ui/theme.ts';
 import { InviteForm } from './InviteForm.tsx';
 import { PendingInvitations } from './PendingInvitations.tsx';
@@ -23,14 +22,7 @@ export function InviteScreen({ route }: ScreenProps<'Invite'>): ReactNode {
 
   return (
     <Screen>
-      <Header
-        title={t('title')}
-        subtitle={
-          <Text variant="caption" color="quiet" numberOfLines={1}>
-            {title}
-          </Text>
-        }
-      />
+      <Header title={t('title')} subtitle={title} />
       <ScrollView keyboardShouldPersistTaps="handled">
         <View style={styles.ways}>
           <InviteForm songId={songId} onInvited={refresh} />

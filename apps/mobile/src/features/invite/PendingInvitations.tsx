@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/useAccount.ts';
 import { revokeInvitation } from '../../api/invitations.ts';
 import { orThrow } from '../../api/orThrow.ts';
+import { useFormatDate } from '../../i18n/useFormatDate.ts';
 import { Button } from '../../ui/Button.tsx';
 import { ErrorBanner } from '../../ui/ErrorBanner.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
@@ -45,13 +46,10 @@ interface RowProps {
 }
 
 function InvitationRow({ invitation, onRevoked }: RowProps): ReactNode {
-  const { t, i18n } = useTranslation('invite');
+  const { t } = useTranslation('invite');
   const { http } = useAccount();
   const name = invitation.email ?? t('sharedLink');
-  const date = new Date(invitation.expiresAt).toLocaleDateString(i18n.language, {
-    day: 'numeric',
-    month: 'long',
-  });
+  const date = useFormatDate()(invitation.expiresAt, 'day');
 
   const revoke = useMutation({
     mutationFn: () => orThrow(revokeInvitation(http, invitation)),

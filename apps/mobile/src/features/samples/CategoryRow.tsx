@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../ui/ListRow.tsx';
 import { usePrompts } from '../../ui/prompts/PromptHost.tsx';
-import { Text } from '../../ui/Text.tsx';
 
 interface Props {
   value: SampleCategory;
@@ -31,7 +30,7 @@ export function CategoryRow({ value, onChange }: Props): ReactNode {
       chevron
       aria-label={[t('form.category'), t(`shelves.${value}`)].join(', ')}
       title={t('form.category')}
-      trailing={<Text color="quiet">{t(`shelves.${value}`)}</Text>}
+      value={t(`shelves.${value}`)}
       onPress={choose}
     />
   );

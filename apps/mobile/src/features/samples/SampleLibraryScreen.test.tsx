@@ -106,7 +106,7 @@ test('Community loads its next page at the end of the list', async () => {
 test('Credits gives each source with its licence', async () => {
   await openLibrary(await createPerson('Listener'));
 
-  await tap('Credits');
+  await tap('Sound credits');
 
   expect(await screen.findByText(/CC0-1.0 licence/)).toBeOnTheScreen();
   expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();

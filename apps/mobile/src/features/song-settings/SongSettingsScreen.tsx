@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../account/useAccount.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
+import { GrooveFields } from '../../studio/GrooveFields.tsx';
 import { useOpenSong } from '../../studio/useOpenSong.ts';
 import { useSongState } from '../../studio/useSong.ts';
 import { Header } from '../../ui/Header.tsx';
@@ -11,7 +12,6 @@ import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { space } from '../../ui/theme.ts';
 import { DeleteOrLeaveButton } from './DeleteOrLeaveButton.tsx';
-import { GrooveFields } from './GrooveFields.tsx';
 import { Participants } from './Participants.tsx';
 import { RemixCreditRow } from './RemixCreditRow.tsx';
 import { TitleForm } from './TitleForm.tsx';

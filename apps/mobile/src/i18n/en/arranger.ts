@@ -20,6 +20,6 @@ export const arranger = {
   },
   empty: {
     title: 'Turn your patterns into a song',
-    message: 'Tap the patterns below in the order that they should play.',
+    message: 'Tap the patterns below in the order you want to hear them.',
   },
 };

@@ -1,7 +1,7 @@
 export const community = {
   search: 'Search by title',
-  filters: { label: 'Show', all: 'All', song: 'Songs', render: 'Renders' },
-  kinds: { song: 'Song', render: 'Render' },
+  filters: { label: 'Show', all: 'All', song: 'Songs', render: 'Exports' },
+  kinds: { song: 'Song', render: 'Export' },
   play: 'Play',
   stop: 'Stop',
   open: 'Open song',
@@ -18,7 +18,7 @@ export const community = {
   report: {
     actions: {
       song: 'Report this song',
-      render: 'Report this render',
+      render: 'Report this export',
       sample: 'Report this sample',
       person: 'Report this person',
     },
@@ -41,7 +41,7 @@ export const community = {
     action: 'Block {{name}}',
     title: 'Block {{name}}?',
     message:
-      'You won’t see their songs, renders or samples in Community. They leave the songs you created, and can’t edit your public ones. You can undo this in Account.',
+      'You won’t see their songs, exports or samples in Community. They leave the songs you created, and can’t edit your public ones. You can undo this in Account.',
     confirm: 'Block',
     done: 'You blocked {{name}}',
   },

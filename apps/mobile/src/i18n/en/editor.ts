@@ -7,7 +7,7 @@ export const editor = {
     back: 'Back to my songs',
   },
   unreachable: {
-    title: 'Can’t reach server',
+    title: "Can't reach server",
     message: 'This song isn’t on this phone yet. Once it has opened, it works offline too.',
   },
   offline: 'Offline. Your edits will sync later.',
@@ -43,19 +43,7 @@ export const editor = {
   },
   groove: {
     title: 'Tempo and swing',
-    bpm: {
-      name: 'BPM',
-      value: '{{value}}',
-      hint: 'Hip-hop 90, house 124, trap 140',
-      less: 'Slower',
-      more: 'Faster',
-    },
-    swing: {
-      name: 'Swing',
-      value: '{{value}}%',
-      hint: 'Plays every second step late',
-      less: 'Less swing',
-      more: 'More swing',
-    },
+    bpm: { name: 'BPM', value: '{{value}}' },
+    swing: { name: 'Swing', value: '{{value}}%' },
   },
 };

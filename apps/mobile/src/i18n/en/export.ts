@@ -25,7 +25,7 @@ export const exportText = {
     published: 'It is in Community, and anyone with the link can listen.',
   },
   failures: {
-    offline: 'Can’t reach server. The file is on this phone, ready to play and share.',
+    offline: "Can't reach server. The file is on this phone, ready to play and share.",
     sample_unavailable:
       '“{{name}}” couldn’t be loaded. Check your connection, or change that sound.',
     sample_unknown:

@@ -10,7 +10,7 @@ export const mixer = {
   },
   empty: {
     title: 'Nothing to mix yet',
-    message: 'Each sampler that you add gets a strip here.',
+    message: 'Each sampler you add gets a strip here.',
     action: 'Go to Patterns',
   },
 };

@@ -84,7 +84,7 @@ export const patterns = {
     seventh: { name: 'Seventh', detail: 'Four notes: house, soul' },
     ninth: { name: 'Ninth', detail: 'Five notes: jazz, lo-fi' },
     suspended: { name: 'Sus4', detail: 'Open, neither major nor minor' },
-    power: { name: 'Power', detail: 'Root, fifth and octave: rock' },
+    power: { name: 'Power chord', detail: 'Root, fifth and octave: rock' },
   },
   noteLength: {
     title: 'Length of new notes',

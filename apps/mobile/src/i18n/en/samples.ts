@@ -63,7 +63,7 @@ export const samples = {
   },
   form: {
     name: 'Name',
-    nameInvalid: 'Give it a name of up to {{max}} characters.',
+    nameInvalid: 'Give it a name of 1 to {{max}} characters.',
     category: 'Category',
     pitched: 'Plays a note',
     pitchedDetail: 'Say which, and it stays in tune with your other instruments.',
@@ -75,8 +75,8 @@ export const samples = {
     open: 'Upload',
     title: 'Upload a sample',
     full: 'There is no room for another sample. Delete one of yours first.',
-    intro: 'Pick a WAV file',
-    rules: '16 or 24-bit, mono or stereo, at 44.1 or 48 kHz. Up to 30 seconds and 10 MB.',
+    intro: 'Choose a WAV file',
+    rules: '16 or 24-bit, mono or stereo, at 44.1 or 48 kHz.\nUp to 30 seconds and 10 MB.',
     choose: 'Choose a file',
     chooseAnother: 'Choose another file',
     format: '{{bitDepth}}-bit · {{kilohertz, number}} kHz',
@@ -134,7 +134,7 @@ export const samples = {
     },
   },
   credits: {
-    title: 'Credits',
+    title: 'Sound credits',
     intro: 'The built-in sounds are free to use in your music. This is where they come from.',
     sounds_one: '{{count}} sound',
     sounds_other: '{{count}} sounds',

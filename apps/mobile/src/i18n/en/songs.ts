@@ -19,5 +19,6 @@ export const songs = {
     bpm: 'Tempo',
     swing: 'Swing',
   },
+  hints: { bpm: 'Hip-hop 90, house 124, trap 140.', swing: 'Plays every second step late.' },
   newSong: { title: 'New song', submit: 'Create song' },
 };

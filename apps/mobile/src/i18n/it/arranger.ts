@@ -5,7 +5,7 @@ export const arranger: typeof en = {
   hint: 'Tocca per aggiungere. Tieni premuto per spostare.',
   addHint: 'Lo aggiunge in fondo al brano',
   addSlot: 'Aggiungi uno slot',
-  editSlot: 'Apri slot {{number}}',
+  editSlot: 'Apri lo slot {{number}}',
   slot: 'Slot {{number}}',
   slotHint: 'La riproduzione parte dallo slot selezionato',
   emptySlot: 'Vuoto',
@@ -15,13 +15,13 @@ export const arranger: typeof en = {
   pattern: 'Pattern',
   tracks: 'Tracce che suonano qui',
   actions: {
-    moveEarlier: 'Sposta prima',
-    moveLater: 'Sposta dopo',
+    moveEarlier: 'Anticipa',
+    moveLater: 'Posticipa',
     duplicate: 'Duplica',
     remove: 'Rimuovi',
   },
   empty: {
-    title: 'Dai pattern al brano',
+    title: 'Costruisci il brano',
     message: 'Tocca i pattern qui sotto nell’ordine in cui devono suonare.',
   },
 };

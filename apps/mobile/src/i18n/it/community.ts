@@ -14,7 +14,7 @@ export const community: typeof en = {
   silent: '{{title}} non ha ancora note',
   empty: {
     title: 'Qui non c’è ancora niente',
-    message: 'Rendi pubblico un brano o pubblica un’esportazione, e tutti li troveranno qui.',
+    message: 'Rendi pubblico un brano o pubblica un mix, e tutti lo troveranno qui.',
   },
   noMatch: { title: 'Nessun titolo trovato', message: 'Prova con meno parole.' },
   report: {

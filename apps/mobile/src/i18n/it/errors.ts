@@ -14,7 +14,7 @@ export const errors: typeof en = {
   too_large: 'È troppo grande per essere inviato.',
   rate_limited: 'Troppi tentativi. Aspetta un po’, poi riprova.',
   unavailable: 'Il server è occupato. Riprova tra un momento.',
-  internal_error: 'Qualcosa è andato storto da parte nostra. Riprova.',
+  internal_error: 'Abbiamo avuto un problema. Riprova.',
 
   wrong_password: 'Password errata. Se l’hai dimenticata, accedi con un link via e-mail.',
   link_expired: 'Il link è scaduto o è già stato usato. Chiedine uno nuovo.',
@@ -24,7 +24,7 @@ export const errors: typeof en = {
   song_limit: 'Hai raggiunto il numero massimo di brani. Eliminane uno per fare spazio.',
   socket_limit: 'Hai troppi brani aperti sui tuoi dispositivi. Chiudine uno.',
   block_limit: 'Non puoi bloccare altre persone. Prima sbloccane una.',
-  edit_refused: 'Non c’è spazio nel brano. Rimuovi prima una traccia.',
+  edit_refused: 'Non c’è spazio nel brano. Prima elimina una traccia.',
   version_limit: 'Questo brano ha raggiunto il numero massimo di versioni con nome.',
 
   cannot_invite_self: 'Questo è il tuo indirizzo.',
@@ -38,12 +38,12 @@ export const errors: typeof en = {
 
   sample_limit: `${MAX_SAMPLES_PER_USER} su ${MAX_SAMPLES_PER_USER} usati. Elimina un campione per fare spazio.`,
   invalid_wav: 'Questo file WAV non è utilizzabile.',
-  wrong_offset: 'Il caricamento ha perso il segno. Riprova.',
+  wrong_offset: 'Il caricamento si è interrotto. Riprova.',
   too_many_uploads: 'Troppi caricamenti non completati. Riprova domani.',
 
-  empty_arrangement: 'Prima aggiungi un pattern all’arrangiamento',
+  empty_arrangement: 'Prima aggiungi un pattern all’arranger',
   invalid_ogg: 'Il file esportato è danneggiato. Esportalo di nuovo.',
-  export_quota: 'Le tue esportazioni hanno esaurito lo spazio. Eliminane una.',
-  export_unfinished: 'Il caricamento di questa esportazione non è finito.',
-  export_finished: 'Questa esportazione è già finita.',
+  export_quota: 'Hai esaurito lo spazio per i mix. Eliminane uno.',
+  export_unfinished: 'Il caricamento di questo mix non è finito.',
+  export_finished: 'Questo mix è già stato caricato.',
 };

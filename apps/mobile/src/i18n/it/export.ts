@@ -27,15 +27,15 @@ export const exportText: typeof en = {
   },
   done: {
     creator:
-      'Il mix è pronto. Pubblicalo per avere un link aperto a tutti e un posto in Community.',
+      'Il mix è pronto. Pubblicalo per avere un link aperto a tutti e un posto nella Community.',
     participant: 'Il mix è pronto. Può pubblicarlo solo chi ha creato il brano.',
-    published: 'È in Community, e chiunque abbia il link può ascoltarlo.',
+    published: 'È nella Community, e chiunque abbia il link può ascoltarlo.',
   },
   failures: {
     offline:
       'Server non raggiungibile. Il file è sul telefono: puoi già ascoltarlo e condividerlo.',
     sample_unavailable:
-      'Impossibile caricare “{{name}}”. Controlla la connessione o cambia quel suono.',
+      'Impossibile caricare «{{name}}». Controlla la connessione o cambia quel suono.',
     sample_unknown:
       'Impossibile caricare il suono di {{kind}} {{slot}}. Scegline un altro o silenzia la traccia.',
     render_failed: 'Il rendering del brano non è riuscito. Riprova.',
@@ -50,7 +50,7 @@ export const exportText: typeof en = {
   entry: {
     play: 'Ascolta il mix del {{date}}',
     stop: 'Ferma il mix del {{date}}',
-    menu: 'Altro per il mix del {{date}}',
+    menu: 'Opzioni per il mix del {{date}}',
     size: '{{megabytes, number}} MB',
   },
   statuses: {
@@ -62,13 +62,13 @@ export const exportText: typeof en = {
   },
   upload: 'Carica',
   publish: 'Pubblica',
-  publishDetail: 'Chiunque potrà ascoltarlo, dal link o in Community.',
+  publishDetail: 'Chiunque potrà ascoltarlo, dal link o nella Community.',
   unpublish: 'Ritira',
-  shareLink: 'Condividi link',
+  shareLink: 'Condividi il link',
   copyLink: 'Copia link',
   copied: 'Link copiato',
   shareFile: 'Condividi file',
-  downloading: 'Download del file…',
+  downloading: 'Download in corso…',
   unpublishing: {
     title: 'Ritirare la pubblicazione?',
     message: 'Il mix sparisce dalla Community e il suo link smette di funzionare per sempre.',

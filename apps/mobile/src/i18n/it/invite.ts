@@ -22,8 +22,8 @@ export const invite: typeof en = {
   },
   code: {
     title: 'Entra con un codice',
-    label: 'Codice di invito',
-    hint: 'Lo trovi nell’e-mail di invito, sotto il pulsante.',
+    label: 'Codice d’invito',
+    hint: 'Lo trovi nell’e-mail d’invito, sotto il pulsante.',
     invalid: 'Il codice ha {{length}} caratteri, tra lettere e cifre.',
     submit: 'Entra nel brano',
   },

@@ -9,8 +9,8 @@ export const patterns: typeof en = {
   addSampler: {
     title: 'Aggiungi sampler',
     detail: {
-      drum: 'Colpi sulla griglia · {{used}} su {{max}} in uso',
-      instrument: 'Note sul piano roll · {{used}} su {{max}} in uso',
+      drum: 'Colpi sulla griglia · {{used}} su {{max}} usati',
+      instrument: 'Note sul piano roll · {{used}} su {{max}} usati',
     },
     full: {
       drum: 'Un brano può avere fino a {{max}} sampler di batteria. Eliminane uno per fare spazio.',
@@ -54,7 +54,7 @@ export const patterns: typeof en = {
     editSound: 'Modifica il suono',
     menu: 'Azioni sulla traccia',
     lacksSound: 'Suono non disponibile',
-    muted: 'in muto',
+    muted: 'silenziata',
   },
   actions: {
     fill: 'Riempi ogni',
@@ -65,8 +65,8 @@ export const patterns: typeof en = {
     paste: 'Incolla su',
     measure: 'Battuta {{measure}}',
     track: 'Traccia intera',
-    up: 'Trasponi su',
-    down: 'Trasponi giù',
+    up: 'Alza',
+    down: 'Abbassa',
     scaleStep: 'Grado',
     semitone: 'Semitono',
     octave: 'Ottava',
@@ -86,7 +86,7 @@ export const patterns: typeof en = {
     seventh: { name: 'Settima', detail: 'Quattro note: house, soul' },
     ninth: { name: 'Nona', detail: 'Cinque note: jazz, lo-fi' },
     suspended: { name: 'Sus4', detail: 'Sospeso, né maggiore né minore' },
-    power: { name: 'Power', detail: 'Fondamentale, quinta e ottava: rock' },
+    power: { name: 'Power chord', detail: 'Fondamentale, quinta e ottava: rock' },
   },
   noteLength: {
     title: 'Durata delle nuove note',
@@ -98,7 +98,7 @@ export const patterns: typeof en = {
     note: '{{note}}, step {{step}}',
     velocity: 'velocity {{velocity}}',
     roll: 'rullata di {{hits}} colpi',
-    overridden: 'con un suono proprio',
+    overridden: 'con suono personalizzato',
     useTool: 'Applica',
     openDetail: 'Modifica la nota',
   },

@@ -38,7 +38,7 @@ export const samples: typeof en = {
       message: 'Prova con meno parole o con un’altra categoria.',
     },
     mine: {
-      title: 'Porta i tuoi suoni',
+      title: 'Usa i tuoi suoni',
       message:
         'Carica un WAV e usalo in qualsiasi brano. Finisce nella Community solo se lo condividi.',
     },
@@ -62,18 +62,18 @@ export const samples: typeof en = {
     edit: 'Rinomina o modifica',
     share: 'Condividi con la Community',
     unshare: 'Non condividere più',
-    keepsPlaying: 'I brani che lo usano già continuano a suonare uguali.',
+    keepsPlaying: 'I brani che lo usano già non cambiano.',
     delete: 'Elimina il campione',
     deleteTitle: 'Eliminare {{name}}?',
   },
   form: {
     name: 'Nome',
-    nameInvalid: 'Scegli un nome di massimo {{max}} caratteri.',
+    nameInvalid: 'Scrivi un nome da 1 a {{max}} caratteri.',
     category: 'Categoria',
-    pitched: 'Suona una nota',
+    pitched: 'È una nota',
     pitchedDetail: 'Indica quale e resterà intonato con gli altri strumenti.',
     pitch: 'Nota registrata',
-    sharedDetail: 'Chiunque potrà usarlo nei suoi brani. Condividilo solo se ne hai i diritti.',
+    sharedDetail: 'Chiunque potrà usarlo nei propri brani. Condividilo solo se ne hai i diritti.',
   },
   edit: { title: 'Modifica campione', gone: 'Questo campione è stato eliminato' },
   upload: {
@@ -81,7 +81,7 @@ export const samples: typeof en = {
     title: 'Carica un campione',
     full: 'Non c’è posto per un altro campione. Eliminane prima uno dei tuoi.',
     intro: 'Scegli un file WAV',
-    rules: '16 o 24 bit, mono o stereo, a 44,1 o 48 kHz. Fino a 30 secondi e 10 MB.',
+    rules: '16 o 24 bit, mono o stereo, a 44,1 o 48 kHz.\nFino a 30 secondi e 10 MB.',
     choose: 'Scegli un file',
     chooseAnother: 'Scegli un altro file',
     format: '{{bitDepth}} bit · {{kilohertz, number}} kHz',
@@ -122,7 +122,7 @@ export const samples: typeof en = {
     },
     too_long: {
       title: 'Troppo lungo',
-      message: 'Questo WAV dura {{seconds, number}} secondi. Taglialo a 30 o meno.',
+      message: 'Questo WAV dura {{seconds, number}} secondi. Accorcialo a 30 o meno.',
     },
     too_big: {
       title: 'Troppo grande',
@@ -142,8 +142,8 @@ export const samples: typeof en = {
     },
   },
   credits: {
-    title: 'Crediti',
-    intro: 'Puoi usare liberamente i suoni inclusi nella tua musica. Ecco da dove vengono.',
+    title: 'Autori dei suoni',
+    intro: 'I suoni inclusi si possono usare liberamente. Ecco da dove vengono.',
     sounds_one: '{{count}} suono',
     sounds_other: '{{count}} suoni',
     licence: 'Licenza {{licence}}',
@@ -151,7 +151,7 @@ export const samples: typeof en = {
       stepjam: 'Drum machine, 808, synth e riser, sintetizzati per questa app.',
       'sonic-pi': 'Batterie, percussioni, bassi ed effetti registrati.',
       musescore:
-        'Pianoforti, organi, chitarre, archi, fiati e batterie acustiche. Le esportazioni che li usano li citano in automatico.',
+        'Pianoforti, organi, chitarre, archi, fiati e batterie acustiche. I mix che li usano li citano in automatico.',
     },
   },
 };

@@ -2,9 +2,9 @@ import type { signIn as en } from '../en/signIn.ts';
 
 export const signIn: typeof en = {
   tagline: 'Fate beat insieme, uno step alla volta.',
-  expired: 'La sessione è terminata. Accedi di nuovo e le modifiche in attesa verranno inviate.',
+  expired: 'La sessione è terminata. Accedi di nuovo e sincronizzeremo le tue ultime modifiche.',
   toOpenSong: 'Accedi per aprire il brano.',
-  toJoinSong: 'Hai un invito a un brano. Accedi per partecipare.',
+  toJoinSong: 'Hai un invito. Accedi per partecipare.',
   method: { label: 'Come accedere', password: 'Con password', link: 'Con link via e-mail' },
   password: 'Password',
   passwordHint:

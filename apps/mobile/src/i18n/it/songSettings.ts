@@ -35,8 +35,7 @@ export const songSettings: typeof en = {
   delete: {
     label: 'Elimina il brano',
     title: 'Eliminare il brano?',
-    message:
-      'Viene eliminato per tutti, con le sue versioni ed esportazioni. Non si può annullare.',
+    message: 'Viene eliminato per tutti, con le sue versioni e i suoi mix. Non si può annullare.',
     confirm: 'Elimina per tutti',
   },
   leave: {

@@ -9,7 +9,7 @@ export const songs: typeof en = {
   participants_other: '{{count}} partecipanti',
   unseenEdits: 'nuove modifiche',
   pending: 'Da sincronizzare',
-  offline: 'Offline. Puoi usare i brani già aperti.',
+  offline: 'Sei offline. Puoi usare i brani già aperti.',
   empty: {
     title: 'Ancora nessun brano',
     message: 'Scegli un kit, disegna un beat, poi invita qualcuno ad aggiungere il basso.',
@@ -21,5 +21,6 @@ export const songs: typeof en = {
     bpm: 'Tempo',
     swing: 'Swing',
   },
+  hints: { bpm: 'Hip-hop 90, house 124, trap 140.', swing: 'Ritarda i sedicesimi in levare.' },
   newSong: { title: 'Nuovo brano', submit: 'Crea il brano' },
 };

@@ -2,10 +2,10 @@ import type { sound as en } from '../en/sound.ts';
 
 export const sound: typeof en = {
   fields: {
-    attack: 'Attacco',
+    attack: 'Attack',
     decay: 'Decay',
     sustain: 'Sustain',
-    release: 'Rilascio',
+    release: 'Release',
     lpCutoff: 'Passa-basso',
     lpRes: 'Risonanza passa-basso',
     hpCutoff: 'Passa-alto',
@@ -16,7 +16,7 @@ export const sound: typeof en = {
     fineTune: 'Intonazione fine',
     glide: 'Glide',
     velocity: 'Velocity',
-    pitchOffset: 'Semitoni',
+    pitchOffset: 'Pitch',
     lengthSteps: 'Durata',
     roll: 'Rullata',
     volume: 'Volume',
@@ -26,7 +26,7 @@ export const sound: typeof en = {
     masterVolume: 'Volume master',
     delaySteps: 'Tempo del delay',
     delayFeedback: 'Feedback del delay',
-    reverbSize: 'Ampiezza riverbero',
+    reverbSize: 'Ampiezza del riverbero',
   },
   ofTrack: '{{field}} di {{track}}',
   sections: { envelope: 'Inviluppo', filters: 'Filtri', sample: 'Campione', scale: 'Scala' },
@@ -36,13 +36,13 @@ export const sound: typeof en = {
   mode: 'Modo',
   choke: {
     title: 'Gruppo choke',
-    hint: 'Le tracce di un gruppo si smorzano a vicenda, come il charleston chiuso con quello aperto.',
+    hint: 'Le tracce di un gruppo si interrompono a vicenda, come il charleston chiuso con quello aperto.',
     none: 'No',
   },
   voices: {
     title: 'Voci',
     hint: 'In mono suona una nota alla volta, che può scivolare sulla successiva.',
-    poly: 'Poli',
+    poly: 'Poly',
     mono: 'Mono',
   },
   deleteSampler: {

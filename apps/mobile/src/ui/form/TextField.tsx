@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { AlertText } from '../AlertText.tsx';
 import { Text } from '../Text.tsx';
-import { colors, radius, space, typography } from '../theme.ts';
+import { colors, MAX_FONT_SCALE, radius, space, typography } from '../theme.ts';
 import { useFieldContext } from './contexts.ts';
 
 interface Props extends Omit<TextInputProps, 'value' | 'onChangeText' | 'onFocus' | 'onBlur'> {
@@ -48,7 +48,7 @@ export function TextField({
             field.handleBlur();
           }}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.quiet}
           cursorColor={colors.accent}
           style={[styles.input, style]}

@@ -10,7 +10,6 @@ import { useRemix } from '../../../studio/useRemix.ts';
 import type { OpenSong } from '../../../sync/types.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { Header } from '../../../ui/Header.tsx';
-import { Text } from '../../../ui/Text.tsx';
 import { space } from '../../../ui/theme.ts';
 import { useRewrite } from '../useRewrite.ts';
 import { useRole } from '../useRole.ts';
@@ -45,14 +44,7 @@ export function VersionDetail({
 
   return (
     <>
-      <Header
-        title={title}
-        subtitle={
-          <Text variant="caption" color="quiet" numberOfLines={1}>
-            {facts}
-          </Text>
-        }
-      >
+      <Header title={title} subtitle={facts}>
         {isNamedByMe && <DeleteVersionButton songId={songId} versionId={versionId} name={title} />}
       </Header>
 

@@ -8,7 +8,7 @@ import { clockTime } from '../../../i18n/clockTime.ts';
 import { usePlayerState } from '../../../studio/usePlayer.ts';
 import { useSong } from '../../../studio/useSong.ts';
 import { Text } from '../../../ui/Text.tsx';
-import { space } from '../../../ui/theme.ts';
+import { COMPACT_FONT_SCALE, space } from '../../../ui/theme.ts';
 import { useEditor } from '../useEditor.ts';
 
 interface Props {
@@ -32,10 +32,10 @@ export function ArrangerSummary({ slotCount, selectedIndex }: Props): ReactNode 
 
   return (
     <View style={styles.row}>
-      <Text variant="caption" color="quiet">
+      <Text variant="caption" color="quiet" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {t('used', { used: slotCount, max: MAX_SLOTS })}
       </Text>
-      <Text variant="caption" color="quiet">
+      <Text variant="caption" color="quiet" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {clockTime(seconds)} / {clockTime(arrangementSeconds(song))}
       </Text>
     </View>

@@ -1,5 +1,6 @@
 import { NO_PATTERN } from '@stepjam/core/music';
 import { orderedSlots } from '@stepjam/core/song';
+import Blocks from 'lucide-react-native/icons/blocks';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -45,7 +46,7 @@ export function ArrangerTab(): ReactNode {
       {slots.length > 0 ? (
         <SlotGrid slots={slots} onAdd={addEmptySlot} onEdit={setEditedId} />
       ) : (
-        <EmptyState title={t('empty.title')} message={t('empty.message')} />
+        <EmptyState icon={Blocks} title={t('empty.title')} message={t('empty.message')} />
       )}
 
       <View style={styles.footer}>

@@ -69,8 +69,6 @@ export function SlotSheet({ slot, slots, onClose }: Props): ReactNode {
         </View>
       </ControlGroup>
 
-      {!isEmpty && <SlotMutes slot={slot} />}
-
       <View style={styles.wrap}>
         <Button {...buttonFor('moveEarlier')} icon={ArrowLeft} disabled={index === 0} />
         <Button
@@ -81,6 +79,8 @@ export function SlotSheet({ slot, slots, onClose }: Props): ReactNode {
         <Button {...buttonFor('duplicate')} icon={Copy} />
         <Button {...buttonFor('remove')} icon={Trash} variant="danger" onPress={remove} />
       </View>
+
+      {!isEmpty && <SlotMutes slot={slot} />}
     </Sheet>
   );
 }

@@ -20,11 +20,18 @@ export function EditorNotice(): ReactNode {
   const isReadOnly = useSongState(openSong, ({ details }) => details?.role === 'removed');
   const hasNews = useChangedSinceLeft(openSong) !== null;
 
-  if (isReadOnly) return <Banner tone="warning" message={t('readOnly')} style={styles.banner} />;
+  if (isReadOnly)
+    return <Banner compact tone="warning" message={t('readOnly')} style={styles.banner} />;
 
   if (isOffline) {
     return (
-      <Banner tone="offline" message={t('offline')} testID="offline-banner" style={styles.banner} />
+      <Banner
+        compact
+        tone="offline"
+        message={t('offline')}
+        testID="offline-banner"
+        style={styles.banner}
+      />
     );
   }
 
@@ -34,6 +41,7 @@ export function EditorNotice(): ReactNode {
   return (
     <View style={[styles.banner, styles.row]}>
       <Banner
+        compact
         message={t('sinceLeft.message')}
         action={{ label: t('sinceLeft.review'), onPress: review, testID: 'since-you-left' }}
         style={styles.news}

@@ -13,9 +13,8 @@ import { size } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
 import { useEditor } from '../useEditor.ts';
 
-const PERSON_WIDTH = 38;
 /** The header's buttons and the start of its title come first. */
-const RESERVED_WIDTH = 240;
+const RESERVED_WIDTH = 270;
 
 /** Who else has the song open. A tap on a person goes to where they are working. */
 export function OnlinePeople(): ReactNode {
@@ -25,7 +24,7 @@ export function OnlinePeople(): ReactNode {
   const { openSong, select } = useEditor();
   const others = useSongState(openSong, (state) => state.others);
 
-  const places = Math.floor((useWindowDimensions().width - RESERVED_WIDTH) / PERSON_WIDTH);
+  const places = Math.floor((useWindowDimensions().width - RESERVED_WIDTH) / size.touch);
   const shown = others.length <= places ? others : others.slice(0, Math.max(places - 1, 0));
 
   function whereIs(person: Presence): string {
@@ -80,7 +79,7 @@ function tabOf({ pattern, samplerId }: Presence): EditorTab {
 
 const styles = StyleSheet.create({
   person: {
-    minWidth: PERSON_WIDTH,
+    minWidth: size.touch,
     height: size.touch,
     alignItems: 'center',
     justifyContent: 'center',

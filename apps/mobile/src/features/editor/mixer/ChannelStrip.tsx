@@ -9,6 +9,7 @@ import { Slider } from '../../../ui/Slider.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { colors, COMPACT_FONT_SCALE, size, space, trackColor } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
+import { useCompactFontScale } from '../../../ui/useCompactFontScale.ts';
 import { FieldRow } from '../controls/FieldRow.tsx';
 import { type Field, useFieldSlider } from '../controls/useFieldSlider.ts';
 import { useEditor } from '../useEditor.ts';
@@ -32,6 +33,7 @@ export const ChannelStrip = memo(function ChannelStrip({
   const { openSong, select } = useEditor();
   const isHeard = useSong(openSong, (song) => isAudible(song, sampler));
   const color = isHeard ? trackColor(sampler) : colors.faint;
+  const nameWidth = size.sliderName * useCompactFontScale() - space.xs;
 
   function fieldOf(field: 'volume' | (typeof OPEN_FIELDS)[number]): Field {
     return {
@@ -57,7 +59,7 @@ export const ChannelStrip = memo(function ChannelStrip({
           aria-valuetext={isHeard ? undefined : t('silent')}
           accessibilityHint={t('stripHint')}
           onPress={() => select({ samplerId: sampler.id })}
-          style={styles.name}
+          style={[styles.name, { width: nameWidth }]}
         >
           <Text
             variant="label"
@@ -83,5 +85,5 @@ const styles = StyleSheet.create({
   strip: { paddingHorizontal: space.md, paddingVertical: space.xs },
   open: { backgroundColor: colors.panel },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  name: { width: 84, minHeight: size.touch, justifyContent: 'center' },
+  name: { minHeight: size.touch, justifyContent: 'center' },
 });

@@ -9,6 +9,7 @@ import { Sheet } from '../../../ui/Sheet.tsx';
 import { Slider } from '../../../ui/Slider.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { colors, COMPACT_FONT_SCALE, radius, size, space } from '../../../ui/theme.ts';
+import { useCompactFontScale } from '../../../ui/useCompactFontScale.ts';
 import { FieldRow } from '../controls/FieldRow.tsx';
 import { type Field, useFieldSlider } from '../controls/useFieldSlider.ts';
 import { useEditor } from '../useEditor.ts';
@@ -20,6 +21,7 @@ export function MasterStrip(): ReactNode {
   const { openSong } = useEditor();
   const settings = useSong(openSong, (song) => song.settings);
   const [showsEffects, setShowsEffects] = useState(false);
+  const nameWidth = size.sliderName * useCompactFontScale() - space.xs;
 
   function fieldOf(name: 'masterVolume' | (typeof EFFECT_FIELDS)[number]): Field {
     return {
@@ -38,7 +40,7 @@ export function MasterStrip(): ReactNode {
         aria-hidden
         variant="label"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.name}
+        style={{ width: nameWidth }}
       >
         {t('master')}
       </Text>
@@ -77,6 +79,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.panel,
   },
-  name: { width: 84 },
   effects: { minWidth: 2 * size.touch + space.xs },
 });

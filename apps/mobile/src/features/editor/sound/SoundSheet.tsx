@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Header } from '../../../ui/Header.tsx';
-import { Text } from '../../../ui/Text.tsx';
 import { colors, size, space } from '../../../ui/theme.ts';
 
 interface Props {
@@ -17,11 +16,6 @@ interface Props {
 /** The body of a native sheet, which must be one scroll view for the sheet to follow its drags. */
 export function SoundSheet({ title, subtitle, actions, children, testID }: Props): ReactNode {
   const insets = useSafeAreaInsets();
-  const caption = (
-    <Text variant="caption" color="quiet" numberOfLines={1}>
-      {subtitle}
-    </Text>
-  );
 
   return (
     <ScrollView
@@ -32,7 +26,7 @@ export function SoundSheet({ title, subtitle, actions, children, testID }: Props
       contentContainerStyle={styles.column}
     >
       <View style={styles.header}>
-        <Header leading="close" title={title} subtitle={caption}>
+        <Header leading="close" title={title} subtitle={subtitle}>
           {actions}
         </Header>
       </View>

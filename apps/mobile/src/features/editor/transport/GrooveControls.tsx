@@ -1,15 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GROOVE_FIELDS, GrooveFields } from '../../../studio/GrooveFields.tsx';
 import { useSong } from '../../../studio/useSong.ts';
 import { Sheet } from '../../../ui/Sheet.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { COMPACT_FONT_SCALE } from '../../../ui/theme.ts';
 import { CaptionedButton } from '../CaptionedButton.tsx';
 import { useEditor } from '../useEditor.ts';
-import { GrooveSlider } from './GrooveSlider.tsx';
-
-const FIELDS = ['bpm', 'swing'] as const;
 
 /** Shows BPM and swing. Either opens the sheet that sets both. */
 export function GrooveControls(): ReactNode {
@@ -20,7 +18,7 @@ export function GrooveControls(): ReactNode {
 
   return (
     <>
-      {FIELDS.map((field) => {
+      {GROOVE_FIELDS.map((field) => {
         const valueText = t(`groove.${field}.value`, { value: settings[field] });
 
         return (
@@ -40,9 +38,7 @@ export function GrooveControls(): ReactNode {
 
       {isOpen && (
         <Sheet title={t('groove.title')} onClose={() => setIsOpen(false)}>
-          {FIELDS.map((field) => (
-            <GrooveSlider key={field} field={field} value={settings[field]} />
-          ))}
+          <GrooveFields openSong={openSong} />
         </Sheet>
       )}
     </>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../../account/useAccount.ts';
 import { clockTime } from '../../../i18n/clockTime.ts';
+import { useFormatDate } from '../../../i18n/useFormatDate.ts';
 import { usePersonName } from '../../../i18n/usePersonName.ts';
 import { usePlayerState } from '../../../studio/usePlayer.ts';
 import { Text } from '../../../ui/Text.tsx';
@@ -13,7 +14,6 @@ import { EntryMenuButton, type EntryProps } from './EntryMenuButton.tsx';
 import { PlayButton } from './PlayButton.tsx';
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
-const DATE_FORMAT = { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' } as const;
 
 const STATUS_COLORS: Record<Entry['status'], ColorName> = {
   published: 'accent',
@@ -24,7 +24,7 @@ const STATUS_COLORS: Record<Entry['status'], ColorName> = {
 };
 
 export function EntryRow(props: EntryProps): ReactNode {
-  const { t, i18n } = useTranslation('export');
+  const { t } = useTranslation('export');
   const { user } = useAccount();
   const nameOf = usePersonName();
   const { key, status, createdAt, durationMs, sizeBytes, remote } = props.entry;
@@ -32,7 +32,7 @@ export function EntryRow(props: EntryProps): ReactNode {
     player.playable?.id === key ? player.elapsedSeconds : null,
   );
 
-  const date = new Date(createdAt).toLocaleString(i18n.language, DATE_FORMAT);
+  const date = useFormatDate()(createdAt, 'moment');
   const length = clockTime(durationMs / 1000);
   const time = elapsedSeconds === null ? length : `${clockTime(elapsedSeconds)} / ${length}`;
   const megabytes = Math.ceil((sizeBytes / BYTES_PER_MEGABYTE) * 10) / 10;

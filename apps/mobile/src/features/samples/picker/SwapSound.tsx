@@ -9,7 +9,6 @@ import { useSongSamples } from '../../../studio/useSamples.ts';
 import { useSong } from '../../../studio/useSong.ts';
 import type { OpenSong } from '../../../sync/types.ts';
 import { Header } from '../../../ui/Header.tsx';
-import { Text } from '../../../ui/Text.tsx';
 import { SampleBrowser } from '../browse/SampleBrowser.tsx';
 import { usePreview } from '../browse/usePreview.ts';
 import { ChoiceBar } from './ChoiceBar.tsx';
@@ -49,11 +48,7 @@ export function SwapSound({ openSong, samplerId }: Props): ReactNode {
       <Header
         leading="close"
         title={current ? t('picker.replace', { name: current.name }) : t('picker.swap')}
-        subtitle={
-          <Text variant="caption" color="quiet">
-            {t('picker.onlyYou')}
-          </Text>
-        }
+        subtitle={t('picker.onlyYou')}
       />
       <SampleBrowser
         initialShelf={current?.category}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../../ui/Button.tsx';
 import { Text } from '../../../../ui/Text.tsx';
-import { colors, size, space } from '../../../../ui/theme.ts';
+import { colors, COMPACT_FONT_SCALE, size, space } from '../../../../ui/theme.ts';
 import { Touchable } from '../../../../ui/Touchable.tsx';
 import { usePatternMenu } from '../actions/usePatternMenu.ts';
 import { useAddSampler } from '../useAddSampler.ts';
@@ -33,7 +33,7 @@ export function OverviewFooter({ pattern }: { pattern: number }): ReactNode {
         onPress={() => openPatternMenu(pattern)}
         style={styles.menu}
       >
-        <Text variant="detail" color="quiet">
+        <Text variant="detail" color="quiet" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {t('music:pattern', { pattern })}
         </Text>
         <Ellipsis color={colors.quiet} size={size.icon} />
