@@ -9,25 +9,23 @@ import type { Person } from './person.ts';
 export const SHORT_WAV = plainWav(toneFormat(44_100, 16, 1));
 
 /** Uploads a short tone by script, as if from another phone. */
-export function uploadSample({ http }: Person, details: Partial<SampleDetails> = {}) {
+export async function uploadSample({ http }: Person, details: Partial<SampleDetails> = {}) {
   const file = fileOfBytes(SHORT_WAV);
-  const created = createSample(http, {
-    name: 'Tone',
-    category: 'percussion',
-    sizeBytes: file.sizeBytes,
-    ...details,
-  });
-
-  return orThrow(
-    created.andThen((id) =>
-      upload(http, {
-        path: `/samples/${id}/content`,
-        file,
-        replySchema: sampleSchema,
-        onProgress() {},
-      }),
-    ),
+  const id = await orThrow(
+    createSample(http, {
+      name: 'Tone',
+      category: 'percussion',
+      shared: false,
+      sizeBytes: file.sizeBytes,
+      ...details,
+    }),
   );
+
+  const path = `/samples/${id}/content`;
+  const sent = await upload(http, { path, file, replySchema: sampleSchema, onProgress() {} });
+  if (sent.isErr()) throw new Error(`The upload failed: ${sent.error.code}`);
+
+  return sent.value;
 }
 
 /** Uploads "Tone 1", "Tone 2" and so on, in that order. */

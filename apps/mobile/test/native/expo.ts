@@ -7,7 +7,7 @@ import { promisify } from 'node:util';
 
 import { afterAll } from 'vitest';
 
-export const APP_FOLDER = join(import.meta.dirname, '../..');
+const APP_FOLDER = join(import.meta.dirname, '../..');
 export const MODULES_FOLDER = join(APP_FOLDER, '../../node_modules');
 
 export const RELEASE = {
