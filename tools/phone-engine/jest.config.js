@@ -2,7 +2,7 @@
 module.exports = {
   preset: 'jest-expo',
   rootDir: '../../apps/mobile',
-  roots: ['<rootDir>/src/audio', __dirname],
+  roots: ['<rootDir>/src/audio', '<rootDir>/../../tools/phone-engine'],
   setupFiles: [require.resolve('./jest.setup.ts'), require.resolve('./tape.ts')],
   // Looking a global up through the sandbox is slow, and the tests do so for every sample.
   sandboxInjectedGlobals: ['Math'],

@@ -45,7 +45,6 @@ export function createAudioEngine(
       return {
         status: () => (context.currentTime < endSeconds ? 'playing' : 'ended'),
         stop: () => source.disconnect(),
-        close: () => undefined,
       };
     },
   });

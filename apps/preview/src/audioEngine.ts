@@ -5,7 +5,7 @@ import type { AudioEngine } from '@stepjam/mobile/src/audio/ports.ts';
 export const audioEngine: AudioEngine = createEngine({
   classes: { GainNode, DelayNode },
   createLiveContext: () => new AudioContext({ sampleRate: SAMPLE_RATE }),
-  createOfflineContext: (frames) => new OfflineAudioContext(2, frames, SAMPLE_RATE),
+  createOfflineContext: (frames: number) => new OfflineAudioContext(2, frames, SAMPLE_RATE),
   decode: (file) => new OfflineAudioContext(2, 1, SAMPLE_RATE).decodeAudioData(file),
 
   playFile(_context, ogg) {
@@ -17,8 +17,10 @@ export const audioEngine: AudioEngine = createEngine({
         if (audio.error) return 'failed';
         return audio.ended ? 'ended' : 'playing';
       },
-      stop: () => audio.pause(),
-      close: () => URL.revokeObjectURL(audio.src),
+      stop() {
+        audio.pause();
+        URL.revokeObjectURL(audio.src);
+      },
     };
   },
 });

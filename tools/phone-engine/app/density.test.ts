@@ -13,7 +13,7 @@ import { openBooth, record } from '@stepjam/mobile/test/audio/booth.ts';
 import { between, frameAt, peakOf } from '@stepjam/mobile/test/audio/measure.ts';
 import { render } from '@stepjam/mobile/test/audio/render.ts';
 import { A440, LONGEST } from '@stepjam/mobile/test/audio/samples.ts';
-import { FULL_LEVEL } from '@stepjam/mobile/test/audio/songs.ts';
+import { FULL_LEVEL, UNITY_VOLUME } from '@stepjam/mobile/test/audio/songs.ts';
 
 /** Eight drums and eight six-note chords on each step, all at one pitch, with filters and sends. */
 function fullSong(steps: number, fields: Partial<SamplerFields>, noteFields: NoteFields) {
@@ -34,7 +34,7 @@ function fullSong(steps: number, fields: Partial<SamplerFields>, noteFields: Not
     ];
   });
 
-  const song = emptySong(SONG_ID, { title: 'Dense', bpm: 240, masterVolume: 1 });
+  const song = emptySong(SONG_ID, { title: 'Dense', bpm: 240, masterVolume: UNITY_VOLUME });
   return edit(song, setPatternLength(1, 8), ...tracks, arrange(1)).song;
 }
 
@@ -57,7 +57,7 @@ describe('the densest legal pattern, with rolls at 240 BPM', () => {
     );
 
     expect(Math.min(...peaks)).toBeGreaterThan(0.5);
-    expect(Math.max(...peaks)).toBeLessThan(0.9);
+    expect(Math.max(...peaks)).toBeLessThan(0.72);
   });
 
   test('plays with the longest sample on every track', async () => {
@@ -84,6 +84,6 @@ describe('the densest legal pattern, with rolls at 240 BPM', () => {
     const { left } = await render(song);
 
     expect(left.length).toBeGreaterThan(frameAt(8));
-    expect(peakOf(left)).toBeCloseTo(0.89);
+    expect(peakOf(left)).toBeCloseTo(0.71);
   });
 });

@@ -4,6 +4,7 @@ import { openBooth } from '@stepjam/mobile/test/audio/booth.ts';
 import { centsAboveA440, peakOf } from '@stepjam/mobile/test/audio/measure.ts';
 import { createEncoder } from 'wasm-media-encoders';
 
+import { collectGarbage } from '../collectGarbage.ts';
 import { listen, SAMPLE_RATE } from '../phoneEngine.ts';
 
 const ONE_SECOND = new Float32Array(SAMPLE_RATE).map(
@@ -79,6 +80,24 @@ describe('a rendered OGG', () => {
     await (await startPlaying(file)).listenUntil(isUnbroken);
 
     expect(process.memoryUsage.rss() - bytesBefore).toBeLessThan(30 * 2 ** 20);
+  });
+
+  test('is freed once it has been stopped', async () => {
+    const padded = new Uint8Array(5 * 2 ** 20);
+    padded.set(new Uint8Array(await encodeTone(5)));
+    const megabytes: number[] = [];
+
+    for (let press = 0; press < 30; press++) {
+      const { player, listenUntil } = await startPlaying(padded.buffer);
+      await listenUntil(isUnbroken);
+      player.stop();
+
+      await collectGarbage();
+      listen(LISTEN_FRAMES);
+      megabytes.push(process.memoryUsage.rss() / 2 ** 20);
+    }
+
+    expect(Math.min(...megabytes.slice(-5)) - Math.max(...megabytes.slice(0, 5))).toBeLessThan(50);
   });
 
   test('that is damaged fails, without a crash', async () => {

@@ -1,8 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { setFlagsFromString } from 'node:v8';
-import { runInNewContext } from 'node:vm';
 import type { AudioBufferSourceNode } from 'react-native-audio-api';
 
+import { collectGarbage } from '../collectGarbage.ts';
 import { listen, SAMPLE_RATE } from '../phoneEngine.ts';
 import { bufferOf, context, listenForLevel, play, TEST_FRAMES } from './liveContext.ts';
 
@@ -12,13 +11,6 @@ const MEGABYTE = 2 ** 20;
 async function letEngineTidyUp(): Promise<void> {
   listen(TEST_FRAMES);
   await sleep(300);
-}
-
-async function collectGarbage(): Promise<void> {
-  setFlagsFromString('--expose-gc');
-  runInNewContext('gc()');
-  await sleep(50); // Node runs finalizers on a later turn.
-  await letEngineTidyUp();
 }
 
 describe("a source's buffer", () => {
@@ -31,6 +23,7 @@ describe("a source's buffer", () => {
     source.connect(context.destination);
     source.stop(0.01);
     await collectGarbage();
+    await letEngineTidyUp();
     return source;
   }
 

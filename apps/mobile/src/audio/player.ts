@@ -14,6 +14,7 @@ interface PlayerDependencies {
   speaker: Speaker;
   samples: SampleBank;
   media: Media;
+  reportError: (error: unknown) => void;
 }
 
 const INITIAL_STATE: PlayerState = {
@@ -67,8 +68,8 @@ export function createPlayer(dependencies: PlayerDependencies): Player {
     },
 
     interrupt() {
-      stop();
       speaker.close();
+      stop();
     },
 
     audition(song, notes) {

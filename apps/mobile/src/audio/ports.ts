@@ -4,8 +4,6 @@ export interface FilePlayback {
   /** A file that is not audio comes to have `failed`. */
   status(): 'playing' | 'ended' | 'failed';
   stop(): void;
-  /** Lets go of the file, a moment after `stop`. */
-  close(): void;
 }
 
 export interface LiveContext extends Context {

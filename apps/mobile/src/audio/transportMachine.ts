@@ -23,7 +23,7 @@ const SILENT = { playable: null, heardStep: null, elapsedSeconds: 0 };
 
 /** Stopped, loading or playing. The player provides `run`, which loads and sounds one playable. */
 export const transportMachine = setup({
-  types: {} as { context: TransportContext; events: TransportEvent },
+  types: { context: {} as TransportContext, events: {} as TransportEvent },
   actors: { run: fromCallback<MoveEvent, Playable>(() => undefined) },
 }).createMachine({
   context: { ...SILENT, failedId: null },

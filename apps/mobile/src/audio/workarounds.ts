@@ -100,8 +100,6 @@ export function copyPart(
   startFrame: number,
   frames: number,
 ): AudioBuffer {
-  if (frames === buffer.length) return buffer;
-
   const part = context.createBuffer(buffer.numberOfChannels, frames, SAMPLE_RATE);
   for (let channel = 0; channel < buffer.numberOfChannels; channel++) {
     const samples = buffer.getChannelData(channel).slice(startFrame, startFrame + frames);

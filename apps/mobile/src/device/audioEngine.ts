@@ -17,7 +17,7 @@ export function createAudioEngine(): AudioEngine {
   return createEngine({
     classes: { GainNode, DelayNode },
     createLiveContext: () => new AudioContext({ sampleRate: SAMPLE_RATE }),
-    createOfflineContext: (frames) => new OfflineAudioContext(2, frames, SAMPLE_RATE),
+    createOfflineContext: (frames: number) => new OfflineAudioContext(2, frames, SAMPLE_RATE),
     decode: (file) => decodeAudioData(file, SAMPLE_RATE),
     playFile,
   });
@@ -48,11 +48,10 @@ function playFile(context: AudioContext, ogg: ArrayBuffer): FilePlayback {
       return hasEnded ? 'ended' : 'playing';
     },
 
-    stop: () => source.stop(context.currentTime),
-
-    close() {
+    stop() {
       source.onEnded = null;
-      source.disconnect();
+      // The engine frees a file only while it is paused: not once it is stopped, or has ended.
+      file.pause();
     },
   };
 }

@@ -35,5 +35,5 @@ export function createAccountAudio(dependencies: AccountAudioDependencies): Acco
     findSample: (sampleId) => findSample(queryClient, http, sampleId),
   });
 
-  return { samples, player: createPlayer({ speaker, samples, media }) };
+  return { samples, player: createPlayer({ speaker, samples, media, reportError }) };
 }

@@ -25,7 +25,7 @@ export async function openBooth(seconds: number) {
   const focus = createAudioFocus();
   const library = createLibrary(engine);
   const speaker = createSpeaker({ engine, focus, timer: clock.timer, reportError: rethrow });
-  const player = createPlayer({ ...library, speaker });
+  const player = createPlayer({ ...library, speaker, reportError: rethrow });
 
   let song: Song;
   let ticks = 0;

@@ -9,18 +9,26 @@ import {
 } from '@stepjam/core/song';
 import { BASS, bassAt, KICK, kickAt, SONG_ID, songWith } from '@stepjam/core/test/songs';
 
+import { MAKE_UP_GAIN } from '../../src/audio/graph/mixer.ts';
 import { frameAt } from './measure.ts';
 import { SAMPLE_LEVEL, STEADY, type TestSample } from './samples.ts';
 
 /** What each side carries of a test sample, at full velocity and volume, in the centre. */
 export const FULL_LEVEL = SAMPLE_LEVEL * Math.SQRT1_2;
+/** The master volume that leaves the mix as it is. */
+export const UNITY_VOLUME = 1 / MAKE_UP_GAIN;
 /** At the default 120 BPM. */
 export const STEP_FRAMES = 6000;
 
 /** A song whose drum and instrument both play `sample`, with nothing turned down. */
 export function songOf(sample: TestSample, ...changes: (Change | Change[])[]) {
   const fields = { sampleId: sample.id, volume: 1 };
-  return songWith(settings({ masterVolume: 1 }), drum(fields), instrument(fields), ...changes);
+  return songWith(
+    settings({ masterVolume: UNITY_VOLUME }),
+    drum(fields),
+    instrument(fields),
+    ...changes,
+  );
 }
 
 export function steadySong(...changes: (Change | Change[])[]) {

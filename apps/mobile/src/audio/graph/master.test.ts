@@ -14,7 +14,7 @@ import {
   songOf,
 } from '../../../test/audio/songs.ts';
 
-const CEILING = 0.8901;
+const CEILING = 0.7101;
 
 function extremes({ min, max }: Range) {
   return fc.constantFrom(min, max);
@@ -56,7 +56,7 @@ const extremeSettings = fc.record({
 });
 
 describe('the master', () => {
-  test('keeps a mix that is far too loud 1 dB under full scale', async () => {
+  test('keeps a mix that is far too loud 3 dB under full scale', async () => {
     const resonant = drum({ lpCutoff: 440, lpRes: 1, hpCutoff: 440, hpRes: 1 });
     const { left } = await record(songOf(A440, resonant, hitsOnEveryStep()), 1);
 

@@ -14,6 +14,7 @@ import {
   settings,
   songOf,
   steadySong,
+  UNITY_VOLUME,
 } from '../../../test/audio/songs.ts';
 
 /** The drum is heard at 0.5 and the instrument at 0.2. */
@@ -27,7 +28,7 @@ const bothTracks = [
 describe('the mixer', () => {
   test.each([
     ['adds tracks up at their volumes', [], 0.7],
-    ['follows the master volume', [settings({ masterVolume: 0.5 })], 0.35],
+    ['follows the master volume', [settings({ masterVolume: UNITY_VOLUME / 2 })], 0.35],
     ['leaves out a muted track', [drum({ muted: true })], 0.2],
     ['plays only a soloed track', [drum({ solo: true })], 0.5],
     ['plays every soloed track', [drum({ solo: true }), instrument({ solo: true })], 0.7],

@@ -9,6 +9,9 @@ import { createKnob } from './knob.ts';
 import { createReverb, REVERB_TAIL_FRAMES } from './reverb.ts';
 import { createStrip, type Strip, type StripLevels } from './strip.ts';
 
+/** Brings a kit's beat to about −16 LUFS, with only the tips of its peaks in the master's guard. */
+export const MAKE_UP_GAIN = Math.SQRT2;
+
 /** The part of a song that the mixer follows. */
 export type Mix = Pick<Song, 'settings' | 'samplers'>;
 
@@ -41,8 +44,8 @@ export function createMixer(
   const stripsKeepAlive = startKeepAlive(context);
   const effectsKeepAlive = startKeepAlive(context);
 
-  const sum = createBus(context, initialMix.settings.masterVolume);
-  const masterVolume = createKnob(context, sum.gain, initialMix.settings.masterVolume);
+  const sum = createBus(context, masterGain(initialMix));
+  const masterVolume = createKnob(context, sum.gain, masterGain(initialMix));
   effectsKeepAlive.connect(sum);
   sum.connect(output);
 
@@ -103,12 +106,16 @@ export function createMixer(
       }
 
       mix = next;
-      masterVolume.turnTo(mix.settings.masterVolume);
+      masterVolume.turnTo(masterGain(mix));
       delay?.update(mix.settings);
       reverb?.update(mix.settings);
       updateStrips();
     },
   };
+}
+
+function masterGain({ settings }: Mix): number {
+  return settings.masterVolume * MAKE_UP_GAIN;
 }
 
 function levelsOf(mix: Mix, sampler: Sampler): StripLevels {

@@ -69,16 +69,11 @@ export function createEnsemble(context: Context, sounds: SongSounds, initialMix:
 
     isOver: () => waiting.length === 0 && currentFrame(context) >= silentFrame,
 
-    stop() {
-      const frame = master.fadeOut();
+    stop(fadeFrames) {
+      const frame = master.fadeOut(fadeFrames);
       pool.cutAll(frame);
       mixer.stopStrips(frame);
       mixer.stopEffects(frame);
-    },
-
-    dispose() {
-      pool.reap(Infinity);
-      master.disconnect();
     },
   };
 }

@@ -1,4 +1,5 @@
 import type { Sample } from '@stepjam/core/api/samples';
+import { FADE_FRAMES } from '@stepjam/core/music';
 
 import type { SampleBank } from '../samples/sampleBank.ts';
 import type { Playback } from './playback.ts';
@@ -14,7 +15,7 @@ export function createOverlay(speaker: Speaker, bank: SampleBank): SoundOver {
 
   return async (sample) => {
     const request = ++requestCount;
-    if (playback) speaker.retire(playback);
+    playback?.stop(FADE_FRAMES);
     playback = undefined;
     if (!sample) return;
 

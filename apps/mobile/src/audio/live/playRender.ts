@@ -22,7 +22,6 @@ export function playRender(
   return {
     isOver: () => status !== 'playing',
     stop: () => file.stop(),
-    dispose: () => file.close(),
 
     tick() {
       const seconds = Math.floor(context.currentTime - startSeconds);

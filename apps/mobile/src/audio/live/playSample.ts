@@ -1,7 +1,7 @@
 import { currentFrame } from '../graph/frames.ts';
 import { createMaster } from '../graph/master.ts';
 import type { AudioBuffer, Context } from '../webAudio.ts';
-import { releaseSource, sourceSeconds } from '../workarounds.ts';
+import { sourceSeconds } from '../workarounds.ts';
 import type { Playback } from './playback.ts';
 
 /** About as loud as the sample would be on a new track. */
@@ -21,16 +21,11 @@ export function playSample(context: Context, buffer: AudioBuffer, onEnd?: () => 
 
   return {
     isOver: () => isOver,
-    stop: () => source.stop(sourceSeconds(master.fadeOut())),
+    stop: (fadeFrames) => source.stop(sourceSeconds(master.fadeOut(fadeFrames))),
 
     tick() {
       isOver = currentFrame(context) > startFrame + buffer.length;
       if (isOver) onEnd?.();
-    },
-
-    dispose() {
-      releaseSource(source);
-      master.disconnect();
     },
   };
 }

@@ -4,8 +4,9 @@ export interface Playback {
   tick(): void;
   /** True once even its echoes have died away. */
   isOver(): boolean;
-  /** Starts a quick fade. No tick follows. */
-  stop(): void;
-  /** Lets go of its nodes, a moment after `stop`. */
-  dispose(): void;
+  /**
+   * Fades out and stops its sources. No tick follows. It stays connected, since the phone's engine
+   * frees only the sources that it has seen finish and the delays that it has seen run dry.
+   */
+  stop(fadeFrames: number): void;
 }

@@ -1,5 +1,6 @@
 import type { PlayRange } from '@stepjam/core/music';
 
+import type { LiveContext } from '../ports.ts';
 import type { RunEvent } from '../transportMachine.ts';
 import type { Playable } from '../types.ts';
 import { prepare, type PrepareDependencies, type Start } from './prepare.ts';
@@ -11,23 +12,38 @@ export interface Run {
   abandon(): void;
 }
 
+interface RunDependencies extends PrepareDependencies {
+  speaker: Speaker;
+  reportError: (error: unknown) => void;
+}
+
 /** Takes one playable from loading to the speaker, and reports how it goes. */
 export function startRun(
   playable: Playable,
-  dependencies: PrepareDependencies & { speaker: Speaker },
+  dependencies: RunDependencies,
   report: (event: RunEvent) => void,
 ): Run {
-  const { speaker } = dependencies;
+  const { speaker, reportError } = dependencies;
   const loading = new AbortController();
   let playback: ReturnType<Start> | undefined;
   let rangeChosenWhileLoading: PlayRange | undefined;
 
-  async function loadAndPlay(): Promise<void> {
-    const start = await prepare(playable, dependencies, loading.signal);
-    const context = loading.signal.aborted ? undefined : await speaker.open();
-    if (!context || loading.signal.aborted) return;
+  /** Undefined if the network or the speaker is not to be had, neither of which is a fault. */
+  async function load(): Promise<{ start: Start; context: LiveContext } | undefined> {
+    try {
+      const start = await prepare(playable, dependencies, loading.signal);
+      return loading.signal.aborted ? undefined : { start, context: await speaker.open() };
+    } catch {
+      return undefined;
+    }
+  }
 
-    playback = start(context, {
+  async function loadAndPlay(): Promise<void> {
+    const loaded = await load();
+    if (loading.signal.aborted) return;
+    if (!loaded) return report({ type: 'failed' });
+
+    playback = loaded.start(loaded.context, {
       onStep: (heardStep) => report({ type: 'stepHeard', heardStep }),
       onSecond: (elapsedSeconds) => report({ type: 'secondHeard', elapsedSeconds }),
       onEnd: () => report({ type: 'ended' }),
@@ -39,7 +55,10 @@ export function startRun(
     report({ type: 'started' });
   }
 
-  loadAndPlay().catch(() => report({ type: 'failed' }));
+  loadAndPlay().catch((error: unknown) => {
+    reportError(error);
+    report({ type: 'failed' });
+  });
 
   return {
     abandon: () => loading.abort(),

@@ -105,8 +105,7 @@ export function createScheduler(options: SchedulerOptions): Scheduler {
     },
 
     isOver: () => hasEnded && ensemble.isOver(),
-    stop: () => ensemble.stop(),
-    dispose: () => ensemble.dispose(),
+    stop: ensemble.stop,
   };
 }
 

@@ -1,9 +1,10 @@
+import { msToFrames } from '@stepjam/core/music';
+
 import type { AudioEngine, AudioFocus, LiveContext } from '../ports.ts';
 import type { Playback } from './playback.ts';
 
 const TICK_MS = 25;
-/** By then a stopped playback has faded, and the notes that it had scheduled have gone by. */
-const DISPOSE_AFTER_MS = 750;
+const STOP_FADE_FRAMES = msToFrames(8);
 /** Waking takes a moment, so the speaker stays on between one tap and the next. */
 const SLEEP_AFTER_MS = 30_000;
 
@@ -18,9 +19,7 @@ export interface Speaker {
   play(playback: Playback): void;
   isPlaying(playback: Playback): boolean;
   stop(): void;
-  /** Fades a playback out, and disposes of it once it is silent. */
-  retire(playback: Playback): void;
-  /** Stops, and gives up the audio focus without the usual wait. */
+  /** Stops, and gives up the audio focus at once: Android fires no timer in the background. */
   close(): void;
 }
 
@@ -57,12 +56,15 @@ export function createSpeaker({ engine, focus, timer, reportError }: SpeakerDepe
     await focus.release();
   }
 
-  function sleepAfter(delayMs: number): void {
+  function sleepNow(): void {
     cancelSleep?.();
-    cancelSleep = timer(() => {
-      awake = undefined;
-      lastTurn = lastTurn.then(sleep).catch(reportError);
-    }, delayMs);
+    awake = undefined;
+    lastTurn = lastTurn.then(sleep).catch(reportError);
+  }
+
+  function sleepLater(): void {
+    cancelSleep?.();
+    cancelSleep = timer(sleepNow, SLEEP_AFTER_MS);
   }
 
   function tick(): void {
@@ -71,32 +73,29 @@ export function createSpeaker({ engine, focus, timer, reportError }: SpeakerDepe
     if (current?.isOver()) stop();
   }
 
-  function stop(): void {
-    if (current) retire(current);
+  function stop(fadeFrames = STOP_FADE_FRAMES): void {
+    current?.stop(fadeFrames);
     current = undefined;
     cancelTick?.();
 
-    if (awake) sleepAfter(SLEEP_AFTER_MS);
-  }
-
-  function retire(playback: Playback): void {
-    playback.stop();
-    timer(() => playback.dispose(), DISPOSE_AFTER_MS);
+    if (awake) sleepLater();
   }
 
   return {
-    stop,
-    retire,
+    stop: () => stop(),
     isPlaying: (playback) => playback === current,
 
     open() {
       // If nothing comes to be played after all, the speaker still goes back to sleep.
-      if (!current) sleepAfter(SLEEP_AFTER_MS);
+      if (!current) sleepLater();
       if (awake) return awake;
 
-      awake = lastTurn.then(wake);
-      lastTurn = awake.catch(() => (awake = undefined));
-      return awake;
+      const waking = lastTurn.then(wake);
+      awake = waking;
+      lastTurn = waking.catch(() => {
+        if (awake === waking) sleepNow();
+      });
+      return waking;
     },
 
     play(playback) {
@@ -107,9 +106,9 @@ export function createSpeaker({ engine, focus, timer, reportError }: SpeakerDepe
     },
 
     close() {
-      stop();
-      if (awake) sleepAfter(DISPOSE_AFTER_MS);
-      awake = undefined;
+      // A fade would be suspended half done, and heard at the next waking.
+      stop(0);
+      if (awake) sleepNow();
     },
   };
 }

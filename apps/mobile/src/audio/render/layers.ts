@@ -102,6 +102,5 @@ function renderSection(
 
     for (const voice of voices) pool.start(voice);
     mixer.stopStrips(Math.max(...voices.map(voiceEndFrame)) + BLOCK_FRAMES);
-    return pool;
   });
 }

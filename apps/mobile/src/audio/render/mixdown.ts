@@ -1,7 +1,7 @@
 import { SAMPLE_RATE } from '@stepjam/core/music';
 
 import { createMaster } from '../graph/master.ts';
-import type { AudioBuffer, AudioNode, BufferSource, Context } from '../webAudio.ts';
+import type { AudioBuffer, AudioNode, Context } from '../webAudio.ts';
 import { sourceSeconds } from '../workarounds.ts';
 import type { Layer } from './layers.ts';
 import { PART_GAIN, type RenderOffline } from './offline.ts';
@@ -21,8 +21,8 @@ export function createMixdown(renderOffline: RenderOffline): Mixdown {
   let layers: Layer[] = [];
   let takenFrames = 0;
 
-  function playLayers(context: Context, output: AudioNode): BufferSource[] {
-    return layers.map(({ startFrame, buffer }) => {
+  function playLayers(context: Context, output: AudioNode): void {
+    for (const { startFrame, buffer } of layers) {
       const source = context.createBufferSource();
       source.buffer = buffer;
       source.connect(output);
@@ -30,8 +30,7 @@ export function createMixdown(renderOffline: RenderOffline): Mixdown {
       const waitFrames = Math.max(startFrame - takenFrames, 0);
       const skippedFrames = Math.max(takenFrames - startFrame, 0);
       source.start(sourceSeconds(waitFrames), sourceSeconds(skippedFrames));
-      return source;
-    });
+    }
   }
 
   return {
@@ -49,10 +48,9 @@ export function createMixdown(renderOffline: RenderOffline): Mixdown {
     },
 
     async take(frames) {
-      const buffer = await renderOffline(frames, (context) => {
-        const master = createMaster(context, 1 / PART_GAIN);
-        return { master, sources: playLayers(context, master.input) };
-      });
+      const buffer = await renderOffline(frames, (context) =>
+        playLayers(context, createMaster(context, 1 / PART_GAIN).input),
+      );
 
       takenFrames += frames;
       layers = layers.filter((layer) => endFrameOf(layer) > takenFrames);

@@ -6,15 +6,15 @@ import { collectSpentContexts } from '../workarounds.ts';
 export const PART_GAIN = 1 / 256;
 const CONTEXTS_PER_COLLECTION = 4;
 
-/** Renders a graph. `build` returns it, which keeps the garbage collector off it until the end. */
+/** Renders the graph that `build` makes, in a context of its own. */
 export type RenderOffline = (
   frames: number,
-  build: (context: Context) => object,
+  build: (context: Context) => void,
 ) => Promise<AudioBuffer>;
 
 export function createOfflineRenderer(engine: AudioEngine): RenderOffline {
-  // The phone's engine drops nodes that JavaScript has let go of, even in the middle of a render.
-  const inProgress = new Set<object>();
+  // The phone's render thread does not keep its context from being collected, so this does.
+  const inProgress = new Set<Context>();
   let spentContexts = 0;
 
   return async (frames, build) => {
@@ -24,13 +24,13 @@ export function createOfflineRenderer(engine: AudioEngine): RenderOffline {
     }
 
     const context = engine.createOfflineContext(frames);
-    const job = { context, graph: build(context) };
-    inProgress.add(job);
+    build(context);
+    inProgress.add(context);
 
     try {
       return await context.startRendering();
     } finally {
-      inProgress.delete(job);
+      inProgress.delete(context);
       spentContexts++;
     }
   };
