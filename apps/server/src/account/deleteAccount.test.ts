@@ -48,6 +48,15 @@ test('a co-written song passes to its longest-standing participant', async () =>
   });
 });
 
+test('a song outlives its creator and its heir leaving at the same moment', async () => {
+  const { song, creator, friend } = await coWrite();
+  const newcomer = await inviteFriend(server, song);
+
+  await Promise.all([creator.delete('/me'), friend.delete('/me')]);
+
+  expect((await newcomer.get(song.path)).json()).toMatchObject({ ownerId: newcomer.id });
+});
+
 test('a song that passes on keeps all of its music', async () => {
   const { song, creator, friend } = await coWrite();
   const before = await getContent(song);

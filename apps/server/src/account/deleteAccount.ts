@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { deleteSessionsOf, type Sessions } from '../auth/sessions.ts';
 import type { Database } from '../db/database.ts';
 import { disownSharedSamples } from '../samples/manageSamples.ts';
@@ -17,6 +19,9 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   const { songIds, sessionIds } = await database.asOwner.transaction().execute(async (tx) => {
+    // One at a time, or a song could pass to someone who is leaving too, and go with them.
+    await sql`select pg_advisory_xact_lock(hashtext('delete account'))`.execute(tx);
+
     // So that nobody joins or leaves a song between the choice of its heir and the commit.
     const songIds = await takeSongLocksOf(tx, userId);
     await passSongsOn(tx, userId);

@@ -9,12 +9,25 @@ import { createHttpApp } from './createHttpApp.ts';
 
 const json = { 'content-type': 'application/json' };
 
-async function send(request: InjectOptions, failure = new Error('a secret of the server')) {
+async function createApp(failure = new Error('a secret of the server')) {
   const app = await createHttpApp(createLogger('silent'), []);
   app.post('/things/:id', { schema: { body: z.object({ name: z.string() }) } }, () => {
     throw failure;
   });
 
+  onTestFinished(() => {
+    app.server.closeAllConnections();
+    return app.close();
+  });
+  return app;
+}
+
+async function listen() {
+  return (await createApp()).listen({ host: '127.0.0.1', port: 0 });
+}
+
+async function send(request: InjectOptions, failure?: Error) {
+  const app = await createApp(failure);
   const reply = await app.inject({
     method: 'POST',
     url: '/things/1',
@@ -52,6 +65,18 @@ test('a body that is too large is told the limit', async () => {
   expect(message).toContain(`${2 ** 20} bytes`);
 });
 
+test('a sender is not cut off before it can read that its body is too large', async () => {
+  const url = await listen();
+
+  const reply = await fetch(`${url}/things/1`, {
+    method: 'POST',
+    headers: json,
+    body: 'x'.repeat(2 ** 24),
+  });
+
+  expect([reply.status, reply.headers.get('connection')]).toEqual([413, null]);
+});
+
 test('JSON sent as plain text is told which type to use', async () => {
   const { message } = await send({ headers: { 'content-type': 'text/plain' }, body: '{}' });
 
@@ -59,9 +84,7 @@ test('JSON sent as plain text is told which type to use', async () => {
 });
 
 test('a URL too long to reach any route gets a code and a message', async () => {
-  const app = await createHttpApp(createLogger('silent'), []);
-  const url = await app.listen({ host: '127.0.0.1', port: 0 });
-  onTestFinished(() => app.close());
+  const url = await listen();
 
   const reply = await fetch(`${url}/?${'x'.repeat(20_000)}`);
 

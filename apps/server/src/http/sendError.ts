@@ -3,6 +3,7 @@ import { MAX_CHUNK_BYTES } from '@stepjam/core/api/uploads';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { isUnavailable } from '../db/isUnavailable.ts';
+import { wasOvertaken } from '../db/wasOvertaken.ts';
 import { StorageError } from '../storage/storage.ts';
 import { ApiError } from './ApiError.ts';
 
@@ -16,6 +17,9 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   const route = request.routeOptions.url;
   if (statusCode >= 500) request.log.error({ err: error, route }, 'A request failed');
   if (details?.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
+
+  // Fastify would hang up on a body that is still arriving, and its sender never read the refusal.
+  if (statusCode === 413) reply.removeHeader('connection');
 
   const body: ErrorReply = { code, message: message.slice(0, MAX_MESSAGE_LENGTH), details };
   reply.status(statusCode).type('application/json').send(body);
@@ -31,7 +35,9 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   const message = adviceFor(error, request) ?? error.message;
   if (statusCode === 413) return new ApiError(413, 'too_large', message);
   if (statusCode < 500) return new ApiError(statusCode, 'invalid_request', message);
-  if (isUnavailable(error)) return new ApiError(503, 'unavailable', 'Try again in a moment.');
+  if (isUnavailable(error) || wasOvertaken(error)) {
+    return new ApiError(503, 'unavailable', 'Try again in a moment.');
+  }
 
   return new ApiError(500, 'internal_error', 'Something went wrong on the server.');
 }
