@@ -20,12 +20,14 @@ export async function signInWithPassword(
     .executeTakeFirst();
 
   // The loser of two first sign-ins at once finds the account on its second look.
-  if (!account)
+  if (!account) {
     return (await createAccount(database, login)) ?? signInWithPassword(database, login);
+  }
 
   const { id, passwordHash } = account;
-  if (!passwordHash || !(await matchesSlowHash(login.password, passwordHash)))
+  if (!passwordHash || !(await matchesSlowHash(login.password, passwordHash))) {
     throw wrongPassword();
+  }
 
   return database.asOwner.transaction().execute(async (tx) => {
     // The address's owner may have had the password dropped while it was being checked.

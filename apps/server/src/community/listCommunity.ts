@@ -8,7 +8,8 @@ import type { Thumbnail } from '@stepjam/core/api/songs';
 import { sql, type Kysely } from 'kysely';
 import type { z } from 'zod';
 
-import { matchesSearch, paged, toPage } from '../db/paging.ts';
+import { matchesSearch } from '../db/matchesSearch.ts';
+import { paged, toPage } from '../db/paging.ts';
 import type { DB } from '../db/schema.ts';
 import { listeningUrl, publicAudioUrl } from '../exports/publicUrls.ts';
 import { isBlockedBy } from './isBlockedBy.ts';

@@ -1,22 +1,9 @@
 import { PAGE_SIZE, type Cursor } from '@stepjam/core/api/paging';
-import { sql, type RawBuilder, type SelectQueryBuilder, type StringReference } from 'kysely';
+import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
 
 interface Page<Row> {
   rows: Row[];
   nextCursor: string | null;
-}
-
-/**
- * Whether a `search_form` column holds every word of a search. On a large table, run it as the
- * owner: under a row-level policy, PostgreSQL will not use an index for it.
- */
-export function matchesSearch(column: string, search: string | undefined): RawBuilder<boolean> {
-  if (!search) return sql`true`;
-
-  const matches = search
-    .split(' ')
-    .map((word) => sql`holds_word(${sql.ref(column)}, search_form(${word}))`);
-  return sql`${sql.join(matches, sql` and `)}`;
 }
 
 /** The newest rows after a cursor: one more than a page, which tells `toPage` if another follows. */

@@ -16,8 +16,9 @@ export async function beginExport(tx: Tx, userId: string, songId: string): Promi
     .where('songId', '=', songId)
     .where('pattern', '>', 0)
     .executeTakeFirst();
-  if (!filledSlot)
+  if (!filledSlot) {
     throw new ApiError(409, 'empty_arrangement', 'Add a pattern to the arranger first');
+  }
 
   // The size is not known yet, but a full quota can be reported before the phone starts to render.
   await requireRoom(tx, userId, { exportCount: 1, sizeBytes: 1 });

@@ -1,8 +1,8 @@
 import { EXPORT_QUOTA_BYTES, MAX_EXPORTS_PER_USER } from '@stepjam/core/api/exports';
 
 import type { Tx } from '../db/database.ts';
+import { lockAllowance } from '../db/lockAllowance.ts';
 import { ApiError } from '../http/ApiError.ts';
-import { lockUploader } from '../uploads/upload.ts';
 
 interface Room {
   exportCount: number;
@@ -11,7 +11,7 @@ interface Room {
 
 /** Counts only the exports that the policies still show the caller, who can delete no others. */
 export async function requireRoom(tx: Tx, userId: string, wanted: Room): Promise<void> {
-  await lockUploader(tx);
+  await lockAllowance(tx, 'uploads');
 
   const kept = await tx
     .selectFrom('exports')

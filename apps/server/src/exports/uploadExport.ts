@@ -3,15 +3,10 @@ import { Readable } from 'node:stream';
 import { MAX_EXPORT_BYTES } from '@stepjam/core/api/exports';
 
 import type { Tx } from '../db/database.ts';
+import { lockAllowance } from '../db/lockAllowance.ts';
 import { ApiError } from '../http/ApiError.ts';
 import type { Destination } from '../uploads/finishUpload.ts';
-import {
-  beginUpload,
-  findUpload,
-  lockUploader,
-  resumeOffset,
-  type Upload,
-} from '../uploads/upload.ts';
+import { beginUpload, findUpload, resumeOffset, type Upload } from '../uploads/upload.ts';
 import { exportFinished } from './manageExports.ts';
 import { measureOgg } from './measureOgg.ts';
 import { requireRoom } from './quota.ts';
@@ -32,7 +27,7 @@ export async function openExportUpload(
   id: string,
   sizeBytes: number,
 ): Promise<Upload> {
-  await lockUploader(tx);
+  await lockAllowance(tx, 'uploads');
   const { status, storagePath } = await readOwnExport(tx, userId, id);
 
   const upload = await findUpload(tx, storagePath);

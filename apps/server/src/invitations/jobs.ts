@@ -14,6 +14,8 @@ import { INVITATION_WORDING } from './wording.ts';
 
 export const MAIL_INVITATION = 'mail-invitation';
 
+const DAYS_KEPT_AFTER_EXPIRY = 30;
+
 const payloadSchema = z.object({ invitationId: z.uuid() });
 
 /** The inviter is not told: their invitation stays pending, like one that was ignored. */
@@ -56,9 +58,10 @@ export function createInvitationJobs({
 
   /** An old invitation is kept for a while, so that its link can say why it no longer works. */
   async function expireInvitations(): Promise<void> {
-    await sql`delete from invitations where expires_at < now() - interval '30 days'`.execute(
-      database.asOwner,
-    );
+    await sql`
+      delete from invitations
+      where expires_at < now() - make_interval(days => ${DAYS_KEPT_AFTER_EXPIRY})
+    `.execute(database.asOwner);
     await sql`
       update invitations set status = 'expired' where status = 'pending' and expires_at <= now()
     `.execute(database.asOwner);

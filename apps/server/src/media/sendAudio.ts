@@ -23,15 +23,17 @@ export async function sendAudio(
 
   // The audio never changes, but the right to hear it does, so a cache must ask each time.
   const caching = { etag: `"${id}"`, 'cache-control': 'private, no-cache' };
-  if (request.headers['if-none-match'] === caching.etag)
+  if (request.headers['if-none-match'] === caching.etag) {
     return reply.status(304).headers(caching).send();
+  }
 
   const range = requestedRange(request, reply, sizeBytes);
   const content =
     request.method === 'HEAD' ? undefined : await openFile(storage, storagePath, range);
 
-  if (range)
+  if (range) {
     reply.status(206).header('content-range', `bytes ${range.start}-${range.end}/${sizeBytes}`);
+  }
   return reply
     .headers(caching)
     .header('accept-ranges', 'bytes')

@@ -7,11 +7,7 @@ import { renderToString } from 'preact-render-to-string';
 export function sendPage(reply: FastifyReply, page: VNode): FastifyReply {
   reply.helmet();
 
-  // A page may hold a token, or stop existing, so nothing may keep a copy.
-  return reply
-    .header('cache-control', 'no-store')
-    .type('text/html; charset=utf-8')
-    .send(`<!doctype html>${renderToString(page)}`);
+  return reply.type('text/html; charset=utf-8').send(`<!doctype html>${renderToString(page)}`);
 }
 
 /** The first of our languages that the browser lists. */

@@ -68,19 +68,23 @@ describe("a friend's unshared upload in our song", () => {
     return { song, creator: song.creator, sample };
   }
 
-  it("is listed among the song's samples", async () => {
-    const { song, creator, sample } = await setUp();
+  it('can be looked up by its id', async () => {
+    const { creator, sample } = await setUp();
 
-    expect((await creator.get(`${song.path}/samples`)).json()).toEqual({ samples: [sample] });
+    expect((await creator.get(`/samples/${sample.id}`)).json()).toEqual(sample);
   });
 
   it('can be heard by exactly those who can read the song', async () => {
+    const { creator, sample } = await setUp();
+    const stranger = await server.signUp('stranger');
+
+    expect(await canHear(creator, sample)).toBe(true);
+    expect(await canHear(stranger, sample)).toBe(false);
+  });
+
+  it('can be heard by anyone once the song is public', async () => {
     const { song, creator, sample } = await setUp();
     const stranger = await server.signUp('stranger');
-    expect([await canHear(creator, sample), await canHear(stranger, sample)]).toEqual([
-      true,
-      false,
-    ]);
 
     await creator.put(`${song.path}/fields`, { visibility: 'public' });
 
@@ -145,7 +149,7 @@ describe('the policies alone', () => {
 
     await server.database.asUser(stranger.id, (tx) => attachSamples(tx, song.id, [sample.id]));
 
-    expect((await song.creator.get(`${song.path}/samples`)).json().samples).toEqual([]);
+    expect(await canHear(song.creator, sample)).toBe(false);
   });
 
   it("refuse a sample whose path is under someone else's prefix", async () => {

@@ -75,7 +75,7 @@ describe('deleting a sample', () => {
     await uploader.delete(`/samples/${sample.id}`);
 
     expect(await getSong(song)).toEqual(before);
-    expect((await song.creator.get(`${song.path}/samples`)).json().samples).toEqual([sample]);
+    expect((await song.creator.get(`/samples/${sample.id}`)).json()).toEqual(sample);
     expect((await song.creator.get(`/media/${sample.storagePath}`)).rawPayload).toEqual(WAV);
   });
 
@@ -122,8 +122,8 @@ describe('deleting an account', () => {
 
     await deleteAccount(server.dependencies, friend.id);
 
-    const { samples } = (await song.creator.get(`${song.path}/samples`)).json();
-    expect(samples).toEqual([{ ...sharedAndUsed, ownerId: null, ownerName: null }]);
+    const spared = (await song.creator.get(`/samples/${sharedAndUsed.id}`)).json();
+    expect(spared).toEqual({ ...sharedAndUsed, ownerId: null, ownerName: null });
     await expect.poll(() => filesOf(friend)).toEqual([sharedAndUsed.storagePath]);
   });
 });

@@ -4,7 +4,8 @@ import type { z } from 'zod';
 
 import { isBlockedBy } from '../community/isBlockedBy.ts';
 import type { Database, Tx } from '../db/database.ts';
-import { matchesSearch, paged, toPage } from '../db/paging.ts';
+import { matchesSearch } from '../db/matchesSearch.ts';
+import { paged, toPage } from '../db/paging.ts';
 import type { DB, Samples } from '../db/schema.ts';
 import { ApiError } from '../http/ApiError.ts';
 
@@ -21,12 +22,6 @@ export async function readSample(tx: Tx, id: string): Promise<Sample> {
   const row = await selectSamples(tx).where('id', '=', id).executeTakeFirst();
   if (!row) throw sampleNotFound();
   return toSample(row);
-}
-
-export async function listSongSamples(tx: Tx, songId: string): Promise<Sample[]> {
-  const ids = tx.selectFrom('songSamples').select('sampleId').where('songId', '=', songId);
-  const rows = await selectSamples(tx).where('id', 'in', ids).execute();
-  return rows.map(toSample);
 }
 
 export async function listSamples(

@@ -3,16 +3,13 @@ import {
   sampleListSchema,
   sampleParamsSchema,
   sampleSchema,
-  songSamplesSchema,
   updateSampleRequestSchema,
 } from '@stepjam/core/api/samples';
-import { songParamsSchema } from '@stepjam/core/api/songs';
 
 import { callerOf } from '../http/authentication.ts';
 import type { App } from '../http/createHttpApp.ts';
-import { requireAccess } from '../songs/access.ts';
 import { deleteSample, updateSample } from './manageSamples.ts';
-import { listSamples, listSongSamples, readSample } from './readSamples.ts';
+import { listSamples, readSample } from './readSamples.ts';
 import { registerSampleUploadRoutes, type SampleDependencies } from './uploadRoutes.ts';
 
 export function registerSampleRoutes(app: App, dependencies: SampleDependencies): void {
@@ -30,22 +27,6 @@ export function registerSampleRoutes(app: App, dependencies: SampleDependencies)
       },
     },
     (request) => listSamples(database, callerOf(request).userId, request.query),
-  );
-
-  app.get(
-    '/songs/:id/samples',
-    {
-      schema: {
-        summary: 'List every sample that was ever added to a song',
-        params: songParamsSchema,
-        response: { 200: songSamplesSchema },
-      },
-    },
-    (request) =>
-      database.asUser(callerOf(request).userId, async (tx) => {
-        await requireAccess(tx, request.params.id, 'read');
-        return { samples: await listSongSamples(tx, request.params.id) };
-      }),
   );
 
   app.get(

@@ -8,7 +8,6 @@ import { deleteSampler, idSchema, noteKey, updateSong } from '@stepjam/core/song
 import { z } from 'zod';
 
 import type { Database } from '../db/database.ts';
-import { ApiError } from '../http/ApiError.ts';
 import { callerOf } from '../http/authentication.ts';
 import type { App } from '../http/createHttpApp.ts';
 import type { SongWriter } from '../sync/write/songWriter.ts';

@@ -41,8 +41,9 @@ export function createS3Storage({ bucket, region, endpoint, credentials }: S3Set
     const paths: string[] = [];
 
     try {
-      for await (const { Contents = [] } of pages)
+      for await (const { Contents = [] } of pages) {
         paths.push(...Contents.flatMap(({ Key }) => Key ?? []));
+      }
       return paths;
     } catch (error) {
       throw new StorageError(error);
@@ -83,8 +84,9 @@ export function createS3Storage({ bucket, region, endpoint, credentials }: S3Set
       const keys = [...(await list(path)), path];
 
       try {
-        for (const key of keys)
+        for (const key of keys) {
           await client.send(new DeleteObjectCommand({ Bucket: bucket, Key: key }));
+        }
       } catch (error) {
         throw new StorageError(error);
       }

@@ -1,11 +1,12 @@
 import type { Readable } from 'node:stream';
 
 import type { Tx } from '../db/database.ts';
+import { lockAllowance } from '../db/lockAllowance.ts';
 import { ApiError } from '../http/ApiError.ts';
 import type { MediaDependencies } from '../media/dependencies.ts';
 import { removeLater } from '../media/removeFromStorage.ts';
 import { openFile } from '../storage/storage.ts';
-import { discardUpload, lockUploader, type Upload } from './upload.ts';
+import { discardUpload, type Upload } from './upload.ts';
 
 /** Reads the staged chunks as one file, from the start each time it is called. */
 type ReadUpload = () => AsyncIterable<Buffer>;
@@ -37,7 +38,7 @@ export async function finishUpload<Facts>(
     await storage.put(upload.storagePath, content);
 
     await database.asUser(upload.userId, async (tx) => {
-      await lockUploader(tx);
+      await lockAllowance(tx, 'uploads');
 
       // Meanwhile a repeated request may have finished it, or its sender deleted it.
       if (await markFinished(tx, upload.id)) await destination.record(tx, upload, facts);

@@ -1,21 +1,15 @@
 import { MAX_UNFINISHED_UPLOADS, UPLOAD_LIFETIME_HOURS } from '@stepjam/core/api/uploads';
-import { sql, type Insertable, type Selectable } from 'kysely';
+import type { Insertable, Selectable } from 'kysely';
 
 import type { Tx } from '../db/database.ts';
+import { lockAllowance } from '../db/lockAllowance.ts';
 import type { Uploads } from '../db/schema.ts';
 import { ApiError } from '../http/ApiError.ts';
 
 export type Upload = Selectable<Uploads>;
 
-/** Makes the caller's transactions take turns, so that two cannot both pass the same limit. */
-export async function lockUploader(tx: Tx): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended('uploads:' || current_user_id(), 0))`.execute(
-    tx,
-  );
-}
-
 export async function beginUpload(tx: Tx, upload: Insertable<Uploads>): Promise<Upload> {
-  await lockUploader(tx);
+  await lockAllowance(tx, 'uploads');
 
   const unfinished = await tx
     .selectFrom('uploads')
@@ -42,8 +36,9 @@ export function findUpload(tx: Tx, storagePath: string): Promise<Upload | undefi
 
 export async function requireUpload(tx: Tx, storagePath: string): Promise<Upload> {
   const upload = await findUpload(tx, storagePath);
-  if (!upload)
+  if (!upload) {
     throw new ApiError(404, 'not_found', 'There is no such upload. It may have expired.');
+  }
   return upload;
 }
 

@@ -32,11 +32,6 @@ export const SAMPLE_RULES: Rule[] = [
     async ({ caller, editor }) => putChunk(caller, (await beginSample(editor)).url, WAV),
   ],
   [
-    'GET /songs/:id/samples',
-    READERS,
-    ({ caller, songId }) => caller.get(`/songs/${songId}/samples`),
-  ],
-  [
     'GET /media/* (a sample in no song)',
     EDITOR,
     async ({ caller, editor }) => caller.get(`/media/${(await uploadSample(editor)).storagePath}`),

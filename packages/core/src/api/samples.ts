@@ -76,9 +76,6 @@ export const sampleListSchema = z.object({
 });
 export type SampleList = z.infer<typeof sampleListSchema>;
 
-/** `GET /songs/:id/samples`: every sample that was ever added to the song. */
-export const songSamplesSchema = z.object({ samples: z.array(sampleSchema) });
-
 /** What the uploader says about a sound. */
 export const sampleDetailsSchema = z.object({
   name: lineOfText(MAX_SAMPLE_NAME_LENGTH),

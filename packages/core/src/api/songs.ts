@@ -79,7 +79,6 @@ export const songFieldsRequestSchema = settingsSchema
   .extend({ visibility: visibilitySchema })
   .partial()
   .strict();
-export type SongFieldsRequest = z.infer<typeof songFieldsRequestSchema>;
 
 const participantSchema = z.object({
   userId: idSchema,

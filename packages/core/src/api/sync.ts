@@ -14,7 +14,7 @@ import { remixCreditSchema, roleSchema, versionSchema, visibilitySchema } from '
 import { upToFirstFault } from './upToFirstFault.ts';
 
 export const MAX_EDITS_BODY_BYTES = 8 * 1024 * 1024;
-export const MAX_EDITS_PER_REQUEST = 10_000;
+const MAX_EDITS_PER_REQUEST = 10_000;
 /** A phone that is further behind loads the whole song. */
 export const MAX_EDITS_BEHIND = 500;
 const MAX_CLIENT_ID_LENGTH = 64;

@@ -5,7 +5,7 @@ const MAX_SHORT_LENGTH = 8;
 
 /** A list that is refused at its first bad item. Describing a million faults would take minutes. */
 export function upToFirstFault<Item>(list: z.ZodArray<z.ZodType<Item>>): z.ZodType<Item[]> {
-  return z.preprocess((input) => {
+  return z.preprocess((input): unknown => {
     if (!Array.isArray(input) || input.length <= MAX_SHORT_LENGTH) return input;
 
     const index = input.findIndex((item) => !list.element.validate(item));

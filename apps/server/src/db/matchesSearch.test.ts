@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
 import { useTestDatabase } from '../../test/testDatabase.ts';
-import { matchesSearch } from './paging.ts';
+import { matchesSearch } from './matchesSearch.ts';
 
 const db = useTestDatabase();
 
