@@ -60,10 +60,17 @@ export function createSync(dependencies: SyncDependencies): Sync {
     sessions.delete(songId);
     sessions.set(songId, session);
 
-    for (const older of [...sessions.values()].slice(0, -RECENT_SONG_COUNT)) {
-      if (!isInUse(older)) sessions.delete(older.id);
-    }
+    dropOlderSessions();
     return session;
+  }
+
+  function dropOlderSessions(): void {
+    const older = [...sessions.values()].slice(0, -RECENT_SONG_COUNT);
+
+    for (const unused of older.filter((session) => !isInUse(session))) {
+      unused.setPhase('stopped');
+      sessions.delete(unused.id);
+    }
   }
 
   function setPhase(next: Phase): void {
@@ -93,8 +100,8 @@ export function createSync(dependencies: SyncDependencies): Sync {
     account.clear();
   }
 
-  // The server's ids are lower case, whatever a link says.
   return {
+    // The server's ids are lower case, whatever a link says.
     song: (songId) => song(songId.toLowerCase()),
     unsent,
     notices,

@@ -1,5 +1,5 @@
 import { clamp } from '@stepjam/core/song';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -46,8 +46,15 @@ export function Slider({
 }: SliderProps): ReactNode {
   const adjustActions = useAdjustActions(label);
   const [width, setWidth] = useState(0);
+  const [isDragged, setIsDragged] = useState(false);
   const lastIndex = stops.length - 1;
   const index = nearestStopIndex(stops, value);
+
+  // A gesture that is removed under the finger never reports its end.
+  const cancelDrag = useEffectEvent(() => {
+    if (isDragged) onSlide(null);
+  });
+  useEffect(() => () => cancelDrag(), []);
 
   function stopAt(wantedIndex: number): number {
     return stops[clamp(wantedIndex, { min: 0, max: lastIndex })] ?? value;
@@ -55,6 +62,17 @@ export function Slider({
 
   function stopUnder(x: number): number {
     return stopAt(Math.round(((x - THUMB_SIZE / 2) / (width - THUMB_SIZE)) * lastIndex));
+  }
+
+  function moveDrag({ x }: { x: number }): void {
+    setIsDragged(true);
+    onSlide(stopUnder(x));
+  }
+
+  function endDrag({ x }: { x: number }, wasReleased: boolean): void {
+    setIsDragged(false);
+    if (wasReleased) onCommit(stopUnder(x));
+    else onSlide(null);
   }
 
   function nudge({ nativeEvent }: AccessibilityActionEvent): void {
@@ -67,8 +85,8 @@ export function Slider({
     .withTestId(`${testID}-drag`)
     .activeOffsetX([-SLIDE_POINTS, SLIDE_POINTS])
     .failOffsetY([-SCROLL_POINTS, SCROLL_POINTS])
-    .onUpdate(({ x }) => onSlide(stopUnder(x)))
-    .onEnd(({ x }, wasReleased) => (wasReleased ? onCommit(stopUnder(x)) : onSlide(null)));
+    .onUpdate(moveDrag)
+    .onEnd(endDrag);
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(SCROLL_POINTS)

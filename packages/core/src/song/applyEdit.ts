@@ -46,6 +46,12 @@ export function applyChanges(
   return ok({ song: applied.length > 0 ? draft.song : song, applied, skipped });
 }
 
+/** The song that these changes give, or the same song if they are refused. */
+export function withChanges(song: Song, changes: readonly Change[]): Song {
+  const result = applyChanges(song, changes);
+  return result.isOk() ? result.value.song : song;
+}
+
 /** The only place that knows the song's rules. The phone and the server both come through here. */
 function applyChange(draft: Draft, change: Change): ChangeOutcome {
   switch (change.entity) {

@@ -1,9 +1,9 @@
 import type { Result } from 'neverthrow';
-import { assign, enqueueActions, fromCallback, fromPromise, setup } from 'xstate';
+import { assign, fromCallback, fromPromise, setup } from 'xstate';
 
 import type { LocalExport } from '../../account/localExports.ts';
 import { UNREACHABLE } from '../../api/failure.ts';
-import { awaitsNetwork, type ExportFailure, isFileLost, toExportFailure } from './failure.ts';
+import { awaitsNetwork, type ExportFailure, isFileLost } from './failure.ts';
 import type { Exporter } from './steps/exporter.ts';
 
 interface ExportContext {
@@ -61,12 +61,6 @@ export const exportMachine = setup({
         return sent?.isErr() ? sent.error : null;
       },
     ),
-  },
-  actions: {
-    crash: enqueueActions(({ context, enqueue }, { error }: { error: unknown }) => {
-      enqueue.assign({ failure: toExportFailure(error) });
-      enqueue(() => context.exporter.reportError(error));
-    }),
   },
   guards: {
     isOffline: ({ context }) => context.exporter.isOffline(),
@@ -140,10 +134,6 @@ export const exportMachine = setup({
                 output.isOk() ? { file: output.value, fraction: 0 } : { failure: output.error },
               ),
             },
-            onError: {
-              target: '#failed',
-              actions: { type: 'crash', params: ({ event }) => event },
-            },
           },
         },
 
@@ -166,10 +156,6 @@ export const exportMachine = setup({
                 actions: assign(({ event }) => afterFailedUpload(event.output)),
               },
             ],
-            onError: {
-              target: '#failed',
-              actions: { type: 'crash', params: ({ event }) => event },
-            },
           },
         },
       },

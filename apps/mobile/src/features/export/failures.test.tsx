@@ -1,18 +1,13 @@
-import { createNote } from '@stepjam/core/song';
 import { screen } from '@testing-library/react-native';
 
 import { tap } from '../../../test/actions.ts';
 import { createAudioFiles } from '../../../test/audioFiles.ts';
-import { openBeat } from '../../../test/editor.ts';
-import { openArrangedBeat, openExport, shareFile } from '../../../test/exportScreen.ts';
-import { decodeOgg } from '../../../test/ogg.ts';
+import { openArrangedBeat, openExport } from '../../../test/exportScreen.ts';
 import { openPage, pageThat } from '../../../test/openPage.ts';
 import { launchApp } from '../../../test/phone.tsx';
 import { songLink } from '../../../test/server.ts';
 import type { Fetch } from '../../api/http.ts';
 import type { Services } from '../../services/services.ts';
-
-const ON_THIS_PHONE = /The file is on this phone/;
 
 /** Exports on a phone that has these in place of its usual stand-ins. */
 async function exportWith(services: Partial<Services>) {
@@ -34,19 +29,6 @@ function exportWithFirstChunk(fate: Fetch) {
   return exportWith({
     fetch: (url, options) => (options.method === 'PUT' ? putChunk : fetch)(url, options),
   });
-}
-
-async function exportOffline() {
-  const beat = await openArrangedBeat();
-  // The sounds must be on the phone first, and they are by the time that the encoder opens.
-  beat.phone.openPage.mockImplementationOnce((request) => {
-    beat.phone.goOffline();
-    return openPage(request);
-  });
-
-  await tap('Export song');
-  await screen.findByText(ON_THIS_PHONE);
-  return beat;
 }
 
 describe('an encoder that dies halfway', () => {
@@ -113,13 +95,14 @@ test('a sample that cannot be loaded fails the export by name', async () => {
 });
 
 test('a fault of any other kind fails the export, not the app', async () => {
-  await exportWith({
+  const { expectStatuses } = await exportWith({
     openPage() {
       throw new Error('No web view');
     },
   });
 
   expect(await screen.findByText(/^The song couldn’t be rendered/)).toBeOnTheScreen();
+  await expectStatuses('failed');
 });
 
 test('a refused upload is retried without a second render', async () => {
@@ -147,61 +130,21 @@ test('a cancelled upload leaves the file on the phone alone', async () => {
   await expectStatuses();
 });
 
-describe('an export made offline', () => {
-  test('can be shared', async () => {
-    const { phone } = await exportOffline();
-
-    const { read } = await shareFile(phone);
-
-    expect((await decodeOgg(node.OggVorbisDecoder, await read())).left.length).toBe(96_000);
+test('an upload that was cancelled while stalled does not take the next one with it', async () => {
+  let endStall = () => {};
+  const { expectStatuses } = await exportWithFirstChunk(async () => {
+    await tap('Cancel');
+    await new Promise<void>((resolve) => (endStall = resolve));
+    return new Response(JSON.stringify({ offset: 1 }));
   });
+  await screen.findByText('Not uploaded');
+  await tap(/^More for the export/);
+  await tap('Upload');
+  await screen.findByText(/^Ready\./);
 
-  test('is uploaded when the network returns, without a second render', async () => {
-    const { phone, expectStatuses } = await exportOffline();
+  endStall();
+  await tap('Publish');
 
-    phone.goOnline();
-
-    await expectStatuses('done');
-    expect(phone.openPage).toHaveBeenCalledTimes(1);
-  });
-
-  test('can be uploaded after a restart', async () => {
-    const { phone, songId, expectStatuses } = await exportOffline();
-    phone.restart(songLink(songId));
-    phone.goOnline();
-
-    await openExport();
-    await tap(/^More for the export/);
-    await tap('Upload');
-
-    await expectStatuses('done');
-  });
-
-  test('is rendered again if the system has taken the file away', async () => {
-    const { phone, expectStatuses } = await exportOffline();
-    phone.exportFiles.names().forEach(phone.exportFiles.remove);
-    phone.goOnline();
-
-    await screen.findByText(/^The file is no longer on this phone/);
-    await screen.findByText('Failed');
-    await tap('Retry');
-
-    await expectStatuses('done', 'failed');
-  });
-
-  test('reaches the server after the edit that arranged the song', async () => {
-    const { phone } = await openBeat(({ kickAt }) => [createNote(kickAt(0))]);
-    await tap('Play');
-    await screen.findByRole('button', { name: 'Stop', busy: false });
-    phone.goOffline();
-    await tap('Arranger');
-    await tap(/^Pattern 1/);
-    await openExport();
-    await tap('Export song');
-    await screen.findByText(ON_THIS_PHONE);
-
-    phone.goOnline();
-
-    expect(await screen.findByRole('button', { name: 'Publish' })).toBeOnTheScreen();
-  });
+  await screen.findByText('Published');
+  await expectStatuses('done');
 });

@@ -1,15 +1,8 @@
-import {
-  applyChanges,
-  applyEdit,
-  invert,
-  type AppliedEdit,
-  type Change,
-  type Song,
-} from '@stepjam/core/song';
+import { applyEdit, invert, type AppliedEdit, type Change } from '@stepjam/core/song';
 import { err, ok, type Result } from 'neverthrow';
 
 import type { EditFailure, OpenSong } from '../types.ts';
-import type { LocalSong } from './localSong.ts';
+import { type LocalSong, NO_OVERLAY } from './localSong.ts';
 import type { Direction } from './undoHistory.ts';
 
 type Editing = Pick<OpenSong, 'edit' | 'draft' | 'hearInstead' | 'undo' | 'redo'>;
@@ -56,7 +49,7 @@ export function createEditing(local: LocalSong, onRefused: (reason: EditFailure)
   }
 
   function finish(result: Result<void, EditFailure>): Result<void, EditFailure> {
-    local.setOverlay(null);
+    local.setOverlay(NO_OVERLAY);
     local.publish();
     return result.orTee(onRefused);
   }
@@ -67,19 +60,13 @@ export function createEditing(local: LocalSong, onRefused: (reason: EditFailure)
     redo: () => void finish(step('redo')),
 
     draft(changes) {
-      local.setOverlay(changes && ((savedSong) => withDraft(savedSong, changes)));
+      local.setOverlay({ draft: changes ?? [] });
       local.publish();
     },
 
     hearInstead(song) {
-      local.setOverlay(song && (() => song));
+      local.setOverlay({ standIn: song });
       local.publish();
     },
   };
-}
-
-function withDraft(song: Song, changes: readonly Change[]): Song {
-  return applyChanges(song, changes)
-    .map((result) => result.song)
-    .unwrapOr(song);
 }

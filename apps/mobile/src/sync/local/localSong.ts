@@ -1,4 +1,4 @@
-import type { Song } from '@stepjam/core/song';
+import { type Change, type Song, withChanges } from '@stepjam/core/song';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SongState } from '../types.ts';
@@ -11,8 +11,14 @@ type DerivedState = Pick<
   'song' | 'savedSong' | 'version' | 'pendingCount' | 'canUndo' | 'canRedo'
 >;
 
-/** Gives what is seen and heard in place of the saved song. It is never sent. */
-type Overlay = (savedSong: Song) => Song;
+/** What is seen and heard on this phone alone. None of it is sent. */
+interface Overlay {
+  draft: readonly Change[];
+  /** Another state of the song, which takes the place of the saved one and its draft. */
+  standIn: Song | null;
+}
+
+export const NO_OVERLAY: Overlay = { draft: [], standIn: null };
 
 /** All that this phone holds of one song, and the store through which screens see it. */
 export interface LocalSong {
@@ -21,7 +27,7 @@ export interface LocalSong {
   readonly replica: Replica;
   readonly history: UndoHistory;
   readonly store: StoreApi<SongState>;
-  setOverlay(overlay: Overlay | null): void;
+  setOverlay(parts: Partial<Overlay>): void;
   /** Brings the store in line with the parts above, in one update. */
   publish(alongside?: Partial<SongState>): void;
 }
@@ -29,13 +35,13 @@ export interface LocalSong {
 export function createLocalSong(id: string, outbox: Outbox): LocalSong {
   const replica = createReplica(id, outbox);
   const history = createUndoHistory();
-  let overlay: Overlay | null = null;
+  let overlay = NO_OVERLAY;
 
   function derive(): DerivedState {
     const savedSong = replica.shown();
 
     return {
-      song: overlay?.(savedSong) ?? savedSong,
+      song: overlay.standIn ?? withChanges(savedSong, overlay.draft),
       savedSong,
       version: replica.confirmed().version,
       pendingCount: outbox.edits.size,
@@ -61,8 +67,8 @@ export function createLocalSong(id: string, outbox: Outbox): LocalSong {
     history,
     store,
     publish: (alongside) => store.setState({ ...derive(), ...alongside }),
-    setOverlay(next) {
-      overlay = next;
+    setOverlay(parts) {
+      overlay = { ...overlay, ...parts };
     },
   };
 }

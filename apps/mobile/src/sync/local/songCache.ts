@@ -1,5 +1,6 @@
 import type { LoggedEdit } from '@stepjam/core/api/sync';
 import { fromContent, toContent, type Song, type SongContent } from '@stepjam/core/song';
+import type { Result } from 'neverthrow';
 
 import type { Folder } from '../folder.ts';
 import type { SongDetails } from '../types.ts';
@@ -20,7 +21,9 @@ type StoredSnapshot = Omit<Snapshot, 'song'> & { content: SongContent };
 export interface SongCache {
   read(songId: string): { snapshot: Snapshot; edits: LoggedEdit[] } | undefined;
   /** Replaces all that is kept of the song. */
-  write(snapshot: Snapshot): void;
+  write(snapshot: Snapshot): Result<void, 'storage_full'>;
+  /** Makes the song the last to leave when room is needed. */
+  markRecent(songId: string): void;
   append(songId: string, edit: LoggedEdit): void;
   remove(songId: string): void;
 }
@@ -31,7 +34,7 @@ export function createSongCache(folder: Folder): SongCache {
     folder.folder(songId).clear();
   }
 
-  function makeRoomFor(songId: string): void {
+  function markRecent(songId: string): void {
     const recentIds = [...new Set([songId, ...(folder.read<string[]>('recent') ?? [])])];
 
     recentIds.splice(MAX_CACHED_SONGS).forEach(remove);
@@ -54,6 +57,7 @@ export function createSongCache(folder: Folder): SongCache {
   }
 
   return {
+    markRecent,
     remove,
     append: (songId, edit) => void editsOf(songId).write(String(edit.version), edit),
 
@@ -71,8 +75,11 @@ export function createSongCache(folder: Folder): SongCache {
     write({ song, ...snapshot }) {
       const stored: StoredSnapshot = { ...snapshot, content: toContent(song) };
 
-      makeRoomFor(song.id);
-      if (folder.folder(song.id).write('snapshot', stored).isOk()) editsOf(song.id).clear();
+      markRecent(song.id);
+      return folder
+        .folder(song.id)
+        .write('snapshot', stored)
+        .map(() => editsOf(song.id).clear());
     },
   };
 }

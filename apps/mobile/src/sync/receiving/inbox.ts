@@ -1,4 +1,5 @@
 import type { LoggedEdit } from '@stepjam/core/api/sync';
+import isEqual from 'fast-deep-equal';
 import type { Result } from 'neverthrow';
 
 import type { LocalSong } from '../local/localSong.ts';
@@ -27,6 +28,7 @@ export function createInbox(local: LocalSong, dependencies: InboxDependencies): 
   const { cache, absence, userId, onOthersEdit } = dependencies;
   const { outbox, replica } = local;
   const early = new Map<number, LoggedEdit>();
+  let stored: Pick<Snapshot, 'version' | 'details'> | undefined;
 
   function takeEditsInTurn(): LoggedEdit[] {
     const edits: LoggedEdit[] = [];
@@ -39,6 +41,14 @@ export function createInbox(local: LocalSong, dependencies: InboxDependencies): 
     for (const waiting of early.keys()) if (waiting <= version) early.delete(waiting);
 
     return edits;
+  }
+
+  function noteStored({ version, details }: Snapshot): void {
+    stored = { version, details };
+  }
+
+  function write(snapshot: Snapshot): void {
+    if (cache.write(snapshot).isOk()) noteStored(snapshot);
   }
 
   function reset({ song, version, details, handled }: Snapshot): void {
@@ -62,6 +72,7 @@ export function createInbox(local: LocalSong, dependencies: InboxDependencies): 
       const cached = cache.read(local.id);
       if (!cached) return;
 
+      noteStored(cached.snapshot);
       reset(cached.snapshot);
       advance(cached.edits, 0);
     },
@@ -71,16 +82,15 @@ export function createInbox(local: LocalSong, dependencies: InboxDependencies): 
       if (status !== 'ready' || !details) return;
 
       const { song, version, lastSeq } = replica.confirmed();
-      cache.write({
-        song,
-        version,
-        details,
-        handled: { clientId: outbox.sendingClientId(), lastSeq },
-      });
+      const handled = { clientId: outbox.sendingClientId(), lastSeq };
+
+      // Writing a snapshot goes through every note.
+      if (isEqual(stored, { version, details })) cache.markRecent(local.id);
+      else write({ song, version, details, handled });
     },
 
     receiveSong(snapshot) {
-      cache.write(snapshot);
+      write(snapshot);
       reset(snapshot);
     },
 

@@ -102,6 +102,9 @@ export function createSender(local: LocalSong, dependencies: SenderDependencies)
     }
 
     report(conflicts);
+
+    // A first edit joins a visitor to the song, and no broadcast says so.
+    if (store.getState().details?.role === 'visitor') void catchUp();
   }
 
   return {

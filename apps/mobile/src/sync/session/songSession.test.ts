@@ -1,6 +1,6 @@
 import { createNote, trackKey } from '@stepjam/core/song';
-import { KICK, kickAt } from '@stepjam/core/test/songs';
-import { describe, expect, it } from 'vitest';
+import { KICK, kickAt, numberedId } from '@stepjam/core/test/songs';
+import { describe, expect, it, vi } from 'vitest';
 
 import { startJam } from '../../../test/sync/jam.ts';
 import { startPhone } from '../../../test/sync/phone.ts';
@@ -48,6 +48,39 @@ describe('an open song', () => {
     await until(a, ({ version, others }) => version === 2 && others.length === 0);
 
     expect(phoneB.storage.getAllKeysSync()).toEqual([]);
+  });
+
+  it('is not stored after the account is erased, however long ago it was asked for', async () => {
+    const account = await signUp(stack().url, 'creator');
+    const songId = await createBeat(account);
+    const phone = startPhone(account);
+    const song = phone.sync.song(songId);
+    const close = song.hold();
+
+    close();
+    for (let number = 1; number <= 10; number++) phone.sync.song(numberedId(number));
+    phone.sync.erase();
+
+    await until(song, ({ status }) => status !== 'loading');
+    expect(phone.storage.getAllKeysSync()).toEqual([]);
+  });
+
+  it('is not stored again if it is closed unchanged', async () => {
+    const { b, phoneB, songId } = await startJam(stack().url);
+    const write = vi.spyOn(phoneB.storage, 'setItemSync');
+
+    b.close();
+
+    expect(write.mock.calls.filter(([key]) => key.includes(songId))).toEqual([]);
+  });
+
+  it('learns that a first edit has made its visitor an editor', async () => {
+    const { b } = await startJam(stack().url);
+    expect(b.store.getState().details?.role).toBe('visitor');
+
+    b.edit([createNote(kickAt(0))]);
+
+    await eventually(() => expect(b.store.getState().details?.role).toBe('editor'));
   });
 
   it('counts as seen once it is closed', async () => {

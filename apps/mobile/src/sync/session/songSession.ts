@@ -3,7 +3,7 @@ import type { LoggedEdit } from '@stepjam/core/api/sync';
 import { markSeen } from '../../api/songs.ts';
 import { createEmitter } from '../emitter.ts';
 import { createEditing } from '../local/editing.ts';
-import type { LocalSong } from '../local/localSong.ts';
+import { type LocalSong, NO_OVERLAY } from '../local/localSong.ts';
 import type { SongCache } from '../local/songCache.ts';
 import { createAbsenceTracker } from '../receiving/absence.ts';
 import { createFollower } from '../receiving/follower.ts';
@@ -86,7 +86,7 @@ export function createSongSession(
     if (holderCount > 0) return;
 
     const isReady = store.getState().status === 'ready';
-    local.setOverlay(null);
+    local.setOverlay(NO_OVERLAY);
     local.publish({ absence: null, status: isReady ? 'ready' : 'loading' });
   }
 

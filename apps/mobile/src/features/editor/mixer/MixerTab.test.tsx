@@ -3,7 +3,7 @@ import { State } from 'react-native-gesture-handler';
 
 import { perform, tap } from '../../../../test/actions.ts';
 import { openBeat } from '../../../../test/editor.ts';
-import { findSlider, slide } from '../../../../test/slider.ts';
+import { findSlider, holdSlider, slide } from '../../../../test/slider.ts';
 
 async function openMixer() {
   const beat = await openBeat();
@@ -27,6 +27,17 @@ test('a drag that the system cancels leaves the value as it was', async () => {
   await slide('pan', 0.24, State.CANCELLED);
 
   expect(await findSlider('Pan of Dusty Kick', 'Centre')).toBeOnTheScreen();
+});
+
+test('a slider that goes away under a finger leaves the value as it was', async () => {
+  await openMixer();
+  await holdSlider('pan', 0.24);
+  await findSlider('Pan of Dusty Kick', 'R 24');
+
+  await tap('Dusty Snare');
+  await tap('Dusty Kick');
+
+  expect(screen.getByLabelText('Pan of Dusty Kick')).toHaveAccessibilityValue({ text: 'Centre' });
 });
 
 test('a screen reader can adjust a send', async () => {

@@ -1,27 +1,29 @@
-import { type Export, exportSchema } from '@stepjam/core/api/exports';
+import type { Export } from '@stepjam/core/api/exports';
 import type { Participant } from '@stepjam/core/api/songs';
-import { errAsync, type Result, type ResultAsync } from 'neverthrow';
+import { err, type Result } from 'neverthrow';
 
 import type { LocalExport } from '../../../account/localExports.ts';
-import { deleteExport, setExportStatus } from '../../../api/exports.ts';
+import { setExportStatus } from '../../../api/exports.ts';
 import { upload } from '../../../api/upload.ts';
 import { participantsQuery } from '../../../studio/participantsQuery.ts';
-import { type ExportFailure, isFileLost } from '../failure.ts';
+import { type ExportFailure, isFileLost, toExportFailure } from '../failure.ts';
 import { createExportCache } from '../list/exportCache.ts';
 import { beginExport } from './beginExport.ts';
 import type { ExportDependencies } from './dependencies.ts';
+import { giveUp } from './giveUp.ts';
 import type { Progress } from './progress.ts';
 import { renderFile } from './renderFile.ts';
+import { uploadFile } from './uploadFile.ts';
 
-/** The steps of an export. Each keeps the server's status true, and tidies up if it is stopped. */
+/** The steps of an export. None throws, and each keeps the server's status true. */
 export interface Exporter {
   isOffline(): boolean;
   keepAwake(): () => void;
-  reportError(error: unknown): void;
+
   /** Null if the server did not take it. The song is rendered all the same. */
   queue(signal: AbortSignal): Promise<string | null>;
   render(exportId: string | null, progress: Progress): Promise<Result<LocalExport, ExportFailure>>;
-  upload(file: LocalExport, progress: Progress): ResultAsync<Export, ExportFailure>;
+  upload(file: LocalExport, progress: Progress): Promise<Result<Export, ExportFailure>>;
 }
 
 export function createExporter(dependencies: ExportDependencies): Exporter {
@@ -35,57 +37,20 @@ export function createExporter(dependencies: ExportDependencies): Exporter {
     return known?.map(({ displayName }) => displayName).filter(Boolean) ?? [userName];
   }
 
-  /** If this does not get through either, the server clears the export away by itself. */
-  function giveUp(exportId: string, signal: AbortSignal): void {
-    const told = signal.aborted
-      ? deleteExport(http, exportId)
-      : setExportStatus(http, exportId, 'failed');
-
-    void told.then(cache.refresh);
-  }
-
-  function send(
-    file: LocalExport,
-    exportId: string,
-    progress: Progress,
-  ): ResultAsync<Export, ExportFailure> {
-    const { fileName, sizeBytes } = file;
-
-    return upload(http, {
-      ...progress,
-      path: `/exports/${exportId}/content`,
-      file: { sizeBytes, read: (...range) => services.exportFiles.read(fileName, ...range) },
-      replySchema: exportSchema,
-    }).orTee(() => giveUp(exportId, progress.signal));
-  }
-
-  function sendAsNew(file: LocalExport, progress: Progress): ResultAsync<Export, ExportFailure> {
-    return beginExport(http, openSong)
-      .andTee((exportId) => localExports.save({ ...file, exportId }))
-      .andThen((exportId) => send(file, exportId, progress));
-  }
-
-  /** An earlier try may have begun an export, which may since have been cancelled or cleared away. */
-  function resume(file: LocalExport, progress: Progress): ResultAsync<Export, ExportFailure> {
-    const saved = localExports.store.getState().find(({ fileName }) => fileName === file.fileName);
-    if (!saved?.exportId) return sendAsNew(file, progress);
-
-    return send(file, saved.exportId, progress).orElse((failure) =>
-      failure.code === 'not_found' ? sendAsNew(file, progress) : errAsync(failure),
-    );
+  function reportFault(failure: ExportFailure): void {
+    if ('cause' in failure) services.reportError(failure.cause ?? failure);
   }
 
   return {
     isOffline: () => openSong.store.getState().isOffline,
     keepAwake: services.keepAwake,
-    reportError: services.reportError,
 
     async queue(signal) {
       const exportId = await beginExport(http, openSong).unwrapOr(null);
       if (!exportId) return null;
 
       await queryClient.prefetchQuery(participants);
-      if (signal.aborted) giveUp(exportId, signal);
+      if (signal.aborted) giveUp(dependencies, exportId, 'cancelled');
       return exportId;
     },
 
@@ -95,17 +60,25 @@ export function createExporter(dependencies: ExportDependencies): Exporter {
       if (exportId) await setExportStatus(http, exportId, 'rendering');
 
       const request = { ...progress, song, exportId, artists: artists() };
-      const rendered = await renderFile(dependencies, request);
+      const rendered = await renderFile(dependencies, request).catch(toFailed);
 
       return rendered.orTee((failure) => {
-        if (exportId) giveUp(exportId, signal);
-        if ('cause' in failure && !signal.aborted) services.reportError(failure.cause ?? failure);
+        if (exportId) giveUp(dependencies, exportId, signal.aborted ? 'cancelled' : 'failed');
+        if (!signal.aborted) reportFault(failure);
       });
     },
 
-    upload: (file, progress) =>
-      resume(file, progress)
-        .andTee(cache.put)
-        .orTee((failure) => isFileLost(failure) && localExports.remove(file.fileName)),
+    async upload(file, progress) {
+      const sent = await uploadFile(dependencies, file, progress).catch(toFailed);
+
+      return sent.andTee(cache.put).orTee((failure) => {
+        if (isFileLost(failure)) localExports.remove(file.fileName);
+        reportFault(failure);
+      });
+    },
   };
+}
+
+function toFailed(cause: unknown): Result<never, ExportFailure> {
+  return err(toExportFailure(cause));
 }
