@@ -25,7 +25,7 @@ export function SyncToasts(): null {
         label: t('details'),
         onPress: () => navigation.navigate('Activity', { songId, tab: 'edits' }),
       };
-      for (const text of conflictTexts(t, title, conflicts)) showToast(text, { action });
+      showToast(conflictTexts(t, title, conflicts).join(' '), { action });
     }
 
     return sync.notices.subscribe(show);

@@ -1,4 +1,5 @@
 import type { Presence } from '@stepjam/core/api/socket';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -9,7 +10,7 @@ import { useSongState } from '../../../studio/useSong.ts';
 import { Avatar } from '../../../ui/Avatar.tsx';
 import { usePrompts } from '../../../ui/prompts/PromptHost.tsx';
 import { Text } from '../../../ui/Text.tsx';
-import { size } from '../../../ui/theme.ts';
+import { colors, size } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
 import { useEditor } from '../useEditor.ts';
 
@@ -63,8 +64,9 @@ export function OnlinePeople(): ReactNode {
       ))}
       {others.length > shown.length && (
         <Touchable aria-label={t('people.title')} onPress={listEveryone} style={styles.person}>
+          <Users color={colors.text} size={size.smallIcon} />
           <Text variant="label" allowFontScaling={false}>
-            +{others.length - shown.length}
+            {others.length}
           </Text>
         </Touchable>
       )}
@@ -81,7 +83,9 @@ const styles = StyleSheet.create({
   person: {
     minWidth: size.touch,
     height: size.touch,
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
+    gap: 2,
   },
 });
