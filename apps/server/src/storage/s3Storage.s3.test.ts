@@ -1,4 +1,4 @@
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { beginExport, OGG, putChunk } from '../../test/media.ts';
 import { startSeaweed } from '../../test/seaweed.ts';
@@ -6,8 +6,9 @@ import { startSong } from '../../test/songs.ts';
 import { itBehavesAsStorage } from '../../test/storageContract.ts';
 import { createTestClient } from '../../test/testClient.ts';
 import { useTestServer } from '../../test/testServer.ts';
+import { LIBRARY_FOLDER } from '../library/recipes/recipe.ts';
 import { createS3Storage } from './s3Storage.ts';
-import { StorageError } from './storage.ts';
+import { openFile, StorageError } from './storage.ts';
 
 const seaweed = await startSeaweed();
 const { settings } = seaweed;
@@ -25,17 +26,28 @@ describe('a bucket', () => {
 });
 
 describe('servers that share a bucket', () => {
-  const server = useTestServer({
+  const server = useTestServer();
+  const onBucket = {
     MEDIA_DIR: '',
     S3_BUCKET: settings.bucket,
     S3_ENDPOINT: settings.endpoint,
     S3_ACCESS_KEY_ID: settings.credentials.accessKeyId,
     S3_SECRET_ACCESS_KEY: settings.credentials.secretAccessKey,
+  };
+
+  // Otherwise the first server on the bucket would build the whole library again.
+  beforeAll(async () => {
+    const disk = server.dependencies.storage;
+    const bucket = createS3Storage(settings);
+
+    for (const path of await disk.list(LIBRARY_FOLDER)) {
+      await bucket.put(path, await openFile(disk, path));
+    }
   });
 
   it('serve a range of an export that one began and another finished', async () => {
-    const { creator, id } = await startSong(server);
-    const throughPeer = createTestClient((await server.startPeer()).app, creator.token);
+    const { creator, id } = await startSong(await server.startPeer(onBucket));
+    const throughPeer = createTestClient((await server.startPeer(onBucket)).app, creator.token);
     const { url } = await beginExport(creator, id);
 
     await putChunk(creator, url, OGG, 0, 1000);
