@@ -5,14 +5,14 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { RemoteFile } from './samples/media.ts';
 
-export interface PlayableSong {
+interface PlayableSong {
   kind: 'song';
   /** Asked again many times a second, so whatever it returns is heard without a restart. */
   getSong: () => Song;
   range: PlayRange;
 }
 
-export interface PlayableSample {
+interface PlayableSample {
   kind: 'sample';
   sample: Sample;
 }
@@ -40,7 +40,7 @@ export interface HeardStep {
 }
 
 /** A sample heard in place of a sampler's own, on this phone only. */
-export interface TriedSound {
+interface TriedSound {
   samplerId: string;
   sample: Sample;
 }

@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import type { Http } from '../api/http.ts';
 import { orThrow } from '../api/orThrow.ts';
-import { getSample, listBuiltinSamples } from '../api/sampleLists.ts';
+import { getSample, listBuiltinSamples } from '../api/samples.ts';
 
 const MINUTE_MS = 60_000;
 

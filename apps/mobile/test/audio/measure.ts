@@ -41,7 +41,7 @@ export function clickFrames(sound: Float32Array, threshold = 0.01) {
 }
 
 /** The frequency of a pure tone, from the time between its first and last rise through zero. */
-export function hertzOf(sound: Float32Array) {
+function hertzOf(sound: Float32Array) {
   const rises: number[] = [];
   sound.forEach((level, frame) => {
     const before = sound[frame - 1] ?? 0;

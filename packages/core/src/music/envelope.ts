@@ -4,7 +4,7 @@ import { msToFrames } from './timing.ts';
 /** The quickest that a sound can stop without a click. */
 export const FADE_FRAMES = msToFrames(4);
 
-export interface EnvelopePoint {
+interface EnvelopePoint {
   /** From the start of the voice. */
   frame: number;
   level: number;

@@ -22,7 +22,7 @@ export interface Sound {
   recording: Recording;
 }
 
-export interface LoadFailure {
+interface LoadFailure {
   /** Null if even the sample's details could not be had. */
   sampleName: string | null;
 }
