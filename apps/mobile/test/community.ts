@@ -5,6 +5,7 @@ import { createNote, createSampler, createSlot, DRUM_PITCH } from '@stepjam/core
 import { screen } from '@testing-library/react-native';
 
 import { encodeOgg } from '../../server/test/ogg.ts';
+import { createExport, setPublished } from '../src/api/exports.ts';
 import { listKits } from '../src/api/library.ts';
 import { orThrow } from '../src/api/orThrow.ts';
 import { fileOfBytes, upload } from '../src/api/upload.ts';
@@ -36,9 +37,7 @@ export async function publishRender(creator: Person, songId: string) {
   const file = fileOfBytes(new Uint8Array(await encodeOgg(10)));
   await creator.edit(songId, [createSlot(randomUUID(), { pattern: 1, position: 'a0' })]);
 
-  const { id } = await orThrow(
-    http.call({ method: 'POST', path: `/songs/${songId}/exports`, json: {} }, exportSchema),
-  );
+  const { id } = await orThrow(createExport(http, songId));
   await upload(http, {
     path: `/exports/${id}/content`,
     file,
@@ -46,10 +45,7 @@ export async function publishRender(creator: Person, songId: string) {
     onProgress() {},
   });
 
-  const json = { published: true };
-  return orThrow(
-    http.call({ method: 'PUT', path: `/exports/${id}/publication`, json }, exportSchema),
-  );
+  return orThrow(setPublished(http, id, true));
 }
 
 /** Starts the app as a new user, who searches Community for this title. */

@@ -8,7 +8,7 @@ import {
   type SampleListQuery,
   type UpdateSampleRequest,
 } from '@stepjam/core/api/samples';
-import type { ResultAsync } from 'neverthrow';
+import { errAsync, okAsync, type ResultAsync } from 'neverthrow';
 import { z } from 'zod';
 
 import type { ApiFailure } from './failure.ts';
@@ -19,6 +19,17 @@ export function listSamples(
   query: SampleListQuery,
 ): ResultAsync<SampleList, ApiFailure> {
   return http.call({ method: 'GET', path: '/samples', query }, sampleListSchema);
+}
+
+export function listBuiltinSamples(http: Http): ResultAsync<Sample[], ApiFailure> {
+  return listSamples(http, { source: 'builtin' }).map(({ samples }) => samples);
+}
+
+/** Null for a sample that is gone, or that this account may not hear. */
+export function getSample(http: Http, sampleId: string): ResultAsync<Sample | null, ApiFailure> {
+  return http
+    .call({ method: 'GET', path: `/samples/${sampleId}` }, sampleSchema)
+    .orElse((failure) => (failure.code === 'not_found' ? okAsync(null) : errAsync(failure)));
 }
 
 /** Announces an upload, and returns the id to send its audio to. */

@@ -1,4 +1,4 @@
-import { newSampleReplySchema, sampleSchema } from '@stepjam/core/api/samples';
+import { sampleSchema } from '@stepjam/core/api/samples';
 import { MP3_FILE } from '@stepjam/core/test/refusedWavs';
 import { plainWav, toneFormat } from '@stepjam/core/test/wavParts';
 import { expect, it, onTestFinished, vi } from 'vitest';
@@ -6,6 +6,7 @@ import { expect, it, onTestFinished, vi } from 'vitest';
 import { signUp, stackForFile } from '../../test/sync/server.ts';
 import { createHttp, type Fetch } from './http.ts';
 import { orThrow } from './orThrow.ts';
+import { createSample } from './samples.ts';
 import { fileOfBytes, upload } from './upload.ts';
 
 /** Four chunks exactly. */
@@ -15,9 +16,8 @@ const stack = stackForFile();
 
 async function beginSample(serverUrl = stack().url, bytes: Uint8Array = WAV) {
   const { http, token } = await signUp(serverUrl, 'uploader');
-  const json = { name: 'Rim', category: 'percussion', sizeBytes: bytes.length };
-  const { id } = await orThrow(
-    http.call({ method: 'POST', path: '/samples', json }, newSampleReplySchema),
+  const id = await orThrow(
+    createSample(http, { name: 'Rim', category: 'percussion', sizeBytes: bytes.length }),
   );
 
   const progress: number[] = [];

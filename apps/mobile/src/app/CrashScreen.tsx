@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../ui/EmptyState.tsx';
 import { Screen } from '../ui/Screen.tsx';
+import { EmptyState } from '../ui/states/EmptyState.tsx';
 
 /** Starting again builds the account anew from what the phone has stored, its outbox included. */
 export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFormatField } from '../i18n/useFormatField.ts';
 import type { OpenSong } from '../sync/types.ts';
-import { SliderField } from '../ui/SliderField.tsx';
+import { SliderField } from '../ui/slider/SliderField.tsx';
 import { Text } from '../ui/Text.tsx';
 import { useSong } from './useSong.ts';
 

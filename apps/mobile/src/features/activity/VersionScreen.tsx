@@ -7,10 +7,9 @@ import { getVersion } from '../../api/history.ts';
 import { orThrow } from '../../api/orThrow.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useOpenSong } from '../../studio/useOpenSong.ts';
-import { ErrorState } from '../../ui/ErrorState.tsx';
 import { Header } from '../../ui/Header.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { LoadingOrError } from '../../ui/states/LoadingOrError.tsx';
 import { VersionDetail } from './versions/VersionDetail.tsx';
 
 export function VersionScreen({ route }: ScreenProps<'Version'>): ReactNode {
@@ -38,7 +37,7 @@ export function VersionScreen({ route }: ScreenProps<'Version'>): ReactNode {
       ) : (
         <>
           <Header title={t('version.title')} />
-          {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />}
+          {<LoadingOrError error={error} onRetry={() => void refetch()} />}
         </>
       )}
     </Screen>

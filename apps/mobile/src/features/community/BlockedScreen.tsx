@@ -11,13 +11,12 @@ import { orThrow } from '../../api/orThrow.ts';
 import { usePersonName } from '../../i18n/usePersonName.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
 import { Button } from '../../ui/Button.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { ErrorBanner } from '../../ui/ErrorBanner.tsx';
-import { ErrorState } from '../../ui/ErrorState.tsx';
 import { Header } from '../../ui/Header.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { EmptyState } from '../../ui/states/EmptyState.tsx';
+import { ErrorBanner } from '../../ui/states/ErrorBanner.tsx';
+import { LoadingOrError } from '../../ui/states/LoadingOrError.tsx';
 import { useFailureToast } from '../../ui/useFailureToast.ts';
 
 export function BlockedScreen(): ReactNode {
@@ -31,7 +30,7 @@ export function BlockedScreen(): ReactNode {
     <Screen>
       <Header title={t('account:blocked')} />
 
-      {!people && (error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />)}
+      {!people && <LoadingOrError error={error} onRetry={retry} />}
       {people && error && <ErrorBanner error={error} onRetry={retry} />}
       {people && (
         <FlatList

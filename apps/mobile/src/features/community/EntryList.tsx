@@ -1,15 +1,16 @@
 import Globe from 'lucide-react-native/icons/globe';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { useTimeAgo } from '../../i18n/useTimeAgo.ts';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { ErrorBanner } from '../../ui/ErrorBanner.tsx';
-import { ErrorState } from '../../ui/ErrorState.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
-import { colors, space } from '../../ui/theme.ts';
+import { EmptyState } from '../../ui/states/EmptyState.tsx';
+import { ErrorBanner } from '../../ui/states/ErrorBanner.tsx';
+import { LoadingOrError } from '../../ui/states/LoadingOrError.tsx';
+import { LoadingState } from '../../ui/states/LoadingState.tsx';
+import { space } from '../../ui/theme.ts';
+import { useRefreshControl } from '../../ui/useRefreshControl.tsx';
 import { EntryCard } from './EntryCard.tsx';
 import { useEntries, type Filter } from './useEntries.ts';
 import { useEntryMenu } from './useEntryMenu.ts';
@@ -25,25 +26,13 @@ export function EntryList({ filter, search, listening }: Props): ReactNode {
   const { t } = useTranslation('community');
   const timeAgo = useTimeAgo();
   const openMenu = useEntryMenu();
-  const query = useEntries(filter, search);
-  const { data: entries, error, refetch } = query;
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { items: entries, error, refetch, loadMore } = useEntries(filter, search);
+  const refreshControl = useRefreshControl(refetch);
   const retry = (): void => void refetch();
 
-  if (!entries) return error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />;
+  if (!entries) return <LoadingOrError error={error} onRetry={retry} />;
 
   const isSearching = search.trim() !== '';
-  const canLoadMore = query.hasNextPage && !error;
-
-  function loadMore(): void {
-    if (canLoadMore && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
-  async function refresh(): Promise<void> {
-    setIsRefreshing(true);
-    await refetch();
-    setIsRefreshing(false);
-  }
 
   return (
     <>
@@ -64,15 +53,9 @@ export function EntryList({ filter, search, listening }: Props): ReactNode {
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
         testID="community-list"
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            tintColor={colors.quiet}
-            onRefresh={() => void refresh()}
-          />
-        }
+        refreshControl={refreshControl}
         onEndReached={loadMore}
-        ListFooterComponent={canLoadMore ? <LoadingState /> : null}
+        ListFooterComponent={loadMore && <LoadingState />}
         ListEmptyComponent={
           isSearching ? (
             <EmptyState icon={SearchX} title={t('noMatch.title')} message={t('noMatch.message')} />

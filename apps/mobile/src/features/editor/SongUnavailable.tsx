@@ -5,9 +5,9 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SongState } from '../../sync/types.ts';
-import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Header } from '../../ui/Header.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
+import { EmptyState } from '../../ui/states/EmptyState.tsx';
+import { LoadingState } from '../../ui/states/LoadingState.tsx';
 import { showToast } from '../../ui/toast.tsx';
 
 const BACK_TO_SONGS = StackActions.popTo('Tabs', { screen: 'Songs' });

@@ -4,6 +4,7 @@ import type { ActorRefFrom, SnapshotFrom } from 'xstate';
 
 import { useAccount } from '../../account/useAccount.ts';
 import { useServices } from '../../services/useServices.ts';
+import { useParticipants } from '../../studio/useParticipants.ts';
 import { useSongState } from '../../studio/useSong.ts';
 import type { OpenSong } from '../../sync/types.ts';
 import { exportMachine } from './exportMachine.ts';
@@ -21,6 +22,9 @@ export function useExport(openSong: OpenSong): ExportRun {
   const userName = account.user.displayName;
   const [exporter] = useState(() => createExporter({ services, account, userName, openSong }));
   const [state, send] = useActor(exportMachine, { input: exporter });
+
+  // Fetched ahead, so that a file made offline names them too.
+  useParticipants(openSong.id);
 
   const isOffline = useSongState(openSong, (song) => song.isOffline);
   useEffect(() => {

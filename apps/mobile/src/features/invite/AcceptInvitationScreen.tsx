@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useFailureMessage } from '../../i18n/useFailureMessage.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { ErrorState } from '../../ui/ErrorState.tsx';
 import { useLastFailure } from '../../ui/form/useLastFailure.ts';
 import { Header } from '../../ui/Header.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { EmptyState } from '../../ui/states/EmptyState.tsx';
+import { ErrorState } from '../../ui/states/ErrorState.tsx';
+import { LoadingState } from '../../ui/states/LoadingState.tsx';
 import { useJoinSong } from './useJoinSong.ts';
 
 export function AcceptInvitationScreen({

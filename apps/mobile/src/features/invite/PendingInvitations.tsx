@@ -10,10 +10,10 @@ import { revokeInvitation } from '../../api/invitations.ts';
 import { orThrow } from '../../api/orThrow.ts';
 import { useFormatDate } from '../../i18n/useFormatDate.ts';
 import { Button } from '../../ui/Button.tsx';
-import { ErrorBanner } from '../../ui/ErrorBanner.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
 import { SectionTitle } from '../../ui/SectionTitle.tsx';
+import { ErrorBanner } from '../../ui/states/ErrorBanner.tsx';
+import { LoadingState } from '../../ui/states/LoadingState.tsx';
 import { useFailureToast } from '../../ui/useFailureToast.ts';
 
 export function PendingInvitations({

@@ -16,7 +16,7 @@ import { useLastFailure } from '../../ui/form/useLastFailure.ts';
 import { Header } from '../../ui/Header.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollBody } from '../../ui/ScrollBody.tsx';
-import { SliderField } from '../../ui/SliderField.tsx';
+import { SliderField } from '../../ui/slider/SliderField.tsx';
 import { space } from '../../ui/theme.ts';
 import { VisibilityPicker } from '../../ui/VisibilityPicker.tsx';
 

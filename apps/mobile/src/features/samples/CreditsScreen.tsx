@@ -8,11 +8,10 @@ import { useAccount } from '../../account/useAccount.ts';
 import { listCredits } from '../../api/library.ts';
 import { orThrow } from '../../api/orThrow.ts';
 import { Card } from '../../ui/Card.tsx';
-import { ErrorState } from '../../ui/ErrorState.tsx';
 import { Header } from '../../ui/Header.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollBody } from '../../ui/ScrollBody.tsx';
+import { LoadingOrError } from '../../ui/states/LoadingOrError.tsx';
 import { Text } from '../../ui/Text.tsx';
 
 export function CreditsScreen(): ReactNode {
@@ -26,7 +25,7 @@ export function CreditsScreen(): ReactNode {
     <Screen>
       <Header title={t('credits.title')} />
 
-      {!credits && (error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />)}
+      {!credits && <LoadingOrError error={error} onRetry={retry} />}
       {credits && (
         <ScrollBody>
           <Text color="quiet">{t('credits.intro')}</Text>

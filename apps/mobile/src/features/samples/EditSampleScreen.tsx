@@ -8,10 +8,10 @@ import { updateSample } from '../../api/samples.ts';
 import { useFailureMessage } from '../../i18n/useFailureMessage.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Header } from '../../ui/Header.tsx';
 import { Screen } from '../../ui/Screen.tsx';
-import { SampleForm } from './SampleForm.tsx';
+import { EmptyState } from '../../ui/states/EmptyState.tsx';
+import { SampleForm } from './form/SampleForm.tsx';
 import { rememberSample, useMySamples } from './useMySamples.ts';
 
 export function EditSampleScreen({ route }: ScreenProps<'EditSample'>): ReactNode {

@@ -7,10 +7,10 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useServices } from '../../services/useServices.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
 import { Header } from '../../ui/Header.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollBody } from '../../ui/ScrollBody.tsx';
+import { EmptyState } from '../../ui/states/EmptyState.tsx';
 import { describeRefusal } from './upload/describeRefusal.ts';
 import { pickWav, type FileRefusal, type PickedWav } from './upload/pickWav.ts';
 import { UploadForm } from './upload/UploadForm.tsx';

@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { useSessionState } from '../../account/useSession.ts';
 import { redeemMagicLink } from '../../api/auth.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import { EmptyState } from '../../ui/EmptyState.tsx';
-import { ErrorState } from '../../ui/ErrorState.tsx';
 import { useLastFailure } from '../../ui/form/useLastFailure.ts';
 import { Header } from '../../ui/Header.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { EmptyState } from '../../ui/states/EmptyState.tsx';
+import { ErrorState } from '../../ui/states/ErrorState.tsx';
+import { LoadingState } from '../../ui/states/LoadingState.tsx';
 import { useCompleteSignIn } from './useCompleteSignIn.ts';
 import { useSignInHttp } from './useSignInHttp.ts';
 

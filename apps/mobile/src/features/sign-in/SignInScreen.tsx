@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { useSessionState } from '../../account/useSession.ts';
 import { usePendingLinks } from '../../navigation/pendingLinks.ts';
 import { Banner } from '../../ui/Banner.tsx';
-import { BeatPicture } from '../../ui/BeatPicture.tsx';
+import { BeatPicture } from '../../ui/pictures/BeatPicture.tsx';
 import { Screen } from '../../ui/Screen.tsx';
 import { ScrollBody } from '../../ui/ScrollBody.tsx';
 import { Text } from '../../ui/Text.tsx';

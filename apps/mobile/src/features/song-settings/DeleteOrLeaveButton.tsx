@@ -9,11 +9,11 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '../../account/useAccount.ts';
 import { orThrow } from '../../api/orThrow.ts';
 import { deleteSong, removeParticipant } from '../../api/songAccess.ts';
+import { useParticipants } from '../../studio/useParticipants.ts';
 import { Button } from '../../ui/Button.tsx';
 import { usePrompts } from '../../ui/prompts/PromptHost.tsx';
 import { space } from '../../ui/theme.ts';
 import { useFailureToast } from '../../ui/useFailureToast.ts';
-import { useParticipants } from './useParticipants.ts';
 
 /** The creator deletes the song, and any other participant leaves it. */
 export function DeleteOrLeaveButton({

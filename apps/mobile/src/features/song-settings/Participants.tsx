@@ -8,15 +8,15 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../account/useAccount.ts';
 import { useReportAndBlock } from '../../account/useReportAndBlock.ts';
 import { usePersonName } from '../../i18n/usePersonName.ts';
+import { useParticipants } from '../../studio/useParticipants.ts';
 import { Avatar } from '../../ui/Avatar.tsx';
-import { ErrorBanner } from '../../ui/ErrorBanner.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
 import { ListRow } from '../../ui/ListRow.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
 import { usePrompts } from '../../ui/prompts/PromptHost.tsx';
 import { SectionTitle } from '../../ui/SectionTitle.tsx';
+import { ErrorBanner } from '../../ui/states/ErrorBanner.tsx';
+import { LoadingState } from '../../ui/states/LoadingState.tsx';
 import { useAskToRemove } from './useAskToRemove.ts';
-import { useParticipants } from './useParticipants.ts';
 
 export function Participants({
   songId,

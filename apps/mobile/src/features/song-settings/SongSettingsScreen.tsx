@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useAccount } from '../../account/useAccount.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { GrooveFields } from '../../studio/GrooveFields.tsx';
 import { useOpenSong } from '../../studio/useOpenSong.ts';
+import { useRole } from '../../studio/useRole.ts';
 import { useSongState } from '../../studio/useSong.ts';
 import { Header } from '../../ui/Header.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { LoadingState } from '../../ui/states/LoadingState.tsx';
 import { space } from '../../ui/theme.ts';
 import { DeleteOrLeaveButton } from './DeleteOrLeaveButton.tsx';
 import { Participants } from './Participants.tsx';
@@ -19,10 +19,9 @@ import { VisibilitySetting } from './VisibilitySetting.tsx';
 
 export function SongSettingsScreen({ route }: ScreenProps<'SongSettings'>): ReactNode {
   const { t } = useTranslation('songSettings');
-  const { user } = useAccount();
   const openSong = useOpenSong(route.params.songId);
   const details = useSongState(openSong, (state) => state.details);
-  const isCreator = details?.ownerId === user.id;
+  const { isCreator } = useRole(openSong);
 
   return (
     <Screen>

@@ -7,11 +7,11 @@ import { useAccount } from '../../account/useAccount.ts';
 import { orThrow } from '../../api/orThrow.ts';
 import { listParticipants, setVisibility } from '../../api/songAccess.ts';
 import { usePersonName } from '../../i18n/usePersonName.ts';
+import { useParticipants } from '../../studio/useParticipants.ts';
 import type { OpenSong } from '../../sync/types.ts';
 import { usePrompts } from '../../ui/prompts/PromptHost.tsx';
 import { useFailureToast } from '../../ui/useFailureToast.ts';
 import { VisibilityPicker } from '../../ui/VisibilityPicker.tsx';
-import { useParticipants } from './useParticipants.ts';
 
 interface Props {
   openSong: OpenSong;

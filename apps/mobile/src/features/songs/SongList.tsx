@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { SongSummary } from '@stepjam/core/api/songs';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, SectionList, StyleSheet } from 'react-native';
+import { SectionList, StyleSheet } from 'react-native';
 
 import { useTimeAgo } from '../../i18n/useTimeAgo.ts';
-import { BeatPicture } from '../../ui/BeatPicture.tsx';
-import { EmptyState } from '../../ui/EmptyState.tsx';
+import { BeatPicture } from '../../ui/pictures/BeatPicture.tsx';
 import { SectionTitle } from '../../ui/SectionTitle.tsx';
-import { colors } from '../../ui/theme.ts';
+import { EmptyState } from '../../ui/states/EmptyState.tsx';
+import { useRefreshControl } from '../../ui/useRefreshControl.tsx';
 import { SongRow } from './SongRow.tsx';
 
 const ROOM_FOR_PLUS_BUTTON = 90;
@@ -22,31 +22,19 @@ export function SongList({ songs, onRefresh }: Props): ReactNode {
   const { t } = useTranslation('songs');
   const navigation = useNavigation();
   const timeAgo = useTimeAgo();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(onRefresh);
 
   const sections = [
     { key: 'mine', title: t('mine'), data: songs.filter(({ role }) => role === 'creator') },
     { key: 'shared', title: t('shared'), data: songs.filter(({ role }) => role === 'editor') },
   ].filter(({ data }) => data.length > 0);
 
-  async function refresh(): Promise<void> {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
-  }
-
   return (
     <SectionList
       sections={sections}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          tintColor={colors.quiet}
-          onRefresh={() => void refresh()}
-        />
-      }
+      refreshControl={refreshControl}
       renderSectionHeader={({ section }) => <SectionTitle>{section.title}</SectionTitle>}
       renderItem={({ item }) => (
         <SongRow

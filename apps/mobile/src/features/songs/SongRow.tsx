@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useUnsentCount } from '../../studio/useUnsentCount.ts';
-import { BeatTile } from '../../ui/BeatTile.tsx';
 import { Dot } from '../../ui/Dot.tsx';
+import { BeatTile } from '../../ui/pictures/BeatTile.tsx';
 import { Text } from '../../ui/Text.tsx';
 import { colors, space } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/Touchable.tsx';

@@ -7,10 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../ui/Banner.tsx';
-import { ErrorState } from '../../ui/ErrorState.tsx';
 import { IconButton } from '../../ui/IconButton.tsx';
-import { LoadingState } from '../../ui/LoadingState.tsx';
 import { Screen } from '../../ui/Screen.tsx';
+import { LoadingOrError } from '../../ui/states/LoadingOrError.tsx';
 import { TabHeader } from '../../ui/TabHeader.tsx';
 import { colors, radius, space } from '../../ui/theme.ts';
 import { SongList } from './SongList.tsx';
@@ -38,7 +37,7 @@ export function SongsScreen(): ReactNode {
         />
       </TabHeader>
 
-      {!songs && (error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />)}
+      {!songs && <LoadingOrError error={error} onRetry={retry} />}
 
       {songs && error && (
         <Banner

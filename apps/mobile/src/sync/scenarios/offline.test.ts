@@ -12,6 +12,8 @@ import {
   stackForFile,
 } from '../../../test/sync/server.ts';
 import { until } from '../../../test/sync/waiting.ts';
+import { logOut } from '../../api/auth.ts';
+import { setVisibility } from '../../api/songAccess.ts';
 
 const stack = stackForFile();
 
@@ -97,11 +99,7 @@ describe('edits made offline', () => {
 
     phoneB.goOffline();
     b.edit([createNote(kickAt(0))]);
-    await accountA.http.send({
-      method: 'PUT',
-      path: `/songs/${songId}/fields`,
-      json: { visibility: 'private' },
-    });
+    await setVisibility(accountA.http, songId, 'private');
     phoneB.goOnline();
     await until(b, ({ status, pendingCount }) => status === 'denied' && pendingCount === 0);
 
@@ -111,7 +109,7 @@ describe('edits made offline', () => {
 
   it('wait out a lost session, until the same account signs in again', async () => {
     const { a, b, phoneB, accountB } = await startJam(stack().url);
-    await accountB.http.send({ method: 'POST', path: '/auth/logout' });
+    await logOut(accountB.http);
     await until(b, ({ isOffline }) => isOffline);
     b.edit([createNote(kickAt(0))]);
 

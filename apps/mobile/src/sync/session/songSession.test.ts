@@ -13,6 +13,7 @@ import {
 } from '../../../test/sync/server.ts';
 import { eventually, until } from '../../../test/sync/waiting.ts';
 import { orThrow } from '../../api/orThrow.ts';
+import { deleteSong } from '../../api/songAccess.ts';
 import { listSongs } from '../../api/songs.ts';
 
 const stack = stackForFile();
@@ -21,7 +22,7 @@ describe('an open song', () => {
   it('learns at once that it was deleted, and leaves the cache', async () => {
     const { b, phoneB, accountA, songId } = await startJam(stack().url);
 
-    await accountA.http.send({ method: 'DELETE', path: `/songs/${songId}` });
+    await deleteSong(accountA.http, songId);
     await until(b, ({ status }) => status === 'deleted');
 
     expect(phoneB.storage.getAllKeysSync().filter((key) => key.includes(songId))).toEqual([]);

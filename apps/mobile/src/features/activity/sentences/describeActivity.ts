@@ -1,5 +1,5 @@
 import type { ActivityEntry } from '@stepjam/core/api/history';
-import { applyChanges, invert, type Sampler, type Song } from '@stepjam/core/song';
+import { invert, type Sampler, type Song, withChanges } from '@stepjam/core/song';
 
 import { describeEdit } from './describeEdit.ts';
 import type { Description, Wording } from './wording.ts';
@@ -19,7 +19,7 @@ export function describeActivity(
   let knowsAllNotes = true;
 
   return entries.map((entry) => {
-    const before = windBack(after, entry);
+    const before = withChanges(after, invert(entry.changes));
     const samplers = new Map([...before.samplers, ...after.samplers]);
     const songAfter = knowsAllNotes ? after : undefined;
     const description = describeEdit(
@@ -33,10 +33,4 @@ export function describeActivity(
 
     return { ...entry, ...description, sampler: samplers.get(description.place.samplerId ?? '') };
   });
-}
-
-function windBack(song: Song, { changes }: ActivityEntry): Song {
-  return applyChanges(song, invert(changes))
-    .map((result) => result.song)
-    .unwrapOr(song);
 }

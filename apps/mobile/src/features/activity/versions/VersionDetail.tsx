@@ -7,12 +7,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../../account/useAccount.ts';
 import { useRemix } from '../../../studio/useRemix.ts';
+import { useRole } from '../../../studio/useRole.ts';
 import type { OpenSong } from '../../../sync/types.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { Header } from '../../../ui/Header.tsx';
 import { space } from '../../../ui/theme.ts';
 import { useRewrite } from '../useRewrite.ts';
-import { useRole } from '../useRole.ts';
 import { DeleteVersionButton } from './DeleteVersionButton.tsx';
 import { useVersionText } from './useVersionText.ts';
 import { VersionParts } from './VersionParts.tsx';

@@ -12,6 +12,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useRole } from '../../../studio/useRole.ts';
 import { useSongState } from '../../../studio/useSong.ts';
 import { useTrackName } from '../../../studio/useTrackName.ts';
 import { changedParts } from '../../../sync/changedParts.ts';
@@ -23,7 +24,6 @@ import { SectionTitle } from '../../../ui/SectionTitle.tsx';
 import { space, trackColor } from '../../../ui/theme.ts';
 import { joinFacts } from '../joinFacts.ts';
 import type { Rewrite } from '../useRewrite.ts';
-import { useRole } from '../useRole.ts';
 import { notesInPattern, notesOfSampler } from './noteCounts.ts';
 
 interface Props {

@@ -8,10 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePlayer, usePlayStatus, useStopOnLeave } from '../../../studio/usePlayer.ts';
-import { BeatTile } from '../../../ui/BeatTile.tsx';
 import { Button } from '../../../ui/Button.tsx';
 import { Card } from '../../../ui/Card.tsx';
 import { Chip } from '../../../ui/Chip.tsx';
+import { BeatTile } from '../../../ui/pictures/BeatTile.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { space } from '../../../ui/theme.ts';
 

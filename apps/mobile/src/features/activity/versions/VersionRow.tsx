@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { SavedVersion } from '@stepjam/core/api/history';
 import type { ReactNode } from 'react';
 
-import { BeatTile } from '../../../ui/BeatTile.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
+import { BeatTile } from '../../../ui/pictures/BeatTile.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { useVersionText } from './useVersionText.ts';
 

@@ -9,7 +9,7 @@ import { shallow } from 'zustand/shallow';
 import { useServices } from '../../../services/useServices.ts';
 import { useSong } from '../../../studio/useSong.ts';
 import { Button } from '../../../ui/Button.tsx';
-import { EmptyState } from '../../../ui/EmptyState.tsx';
+import { EmptyState } from '../../../ui/states/EmptyState.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { colors, COMPACT_FONT_SCALE, radius, size, space } from '../../../ui/theme.ts';
 import { PatternPicker } from '../PatternPicker.tsx';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
 import { useSong } from '../../../studio/useSong.ts';
-import { BeatThumbnail } from '../../../ui/BeatThumbnail.tsx';
+import { BeatThumbnail } from '../../../ui/pictures/BeatThumbnail.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { colors, COMPACT_FONT_SCALE, radius, size } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SliderRow } from '../../../ui/SliderRow.tsx';
+import { SliderRow } from '../../../ui/slider/SliderRow.tsx';
 import { type Field, useFieldSlider } from './useFieldSlider.ts';
 
 interface Props extends Field {

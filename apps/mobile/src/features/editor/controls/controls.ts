@@ -1,7 +1,7 @@
 import { RANGES, STEPS_PER_MEASURE } from '@stepjam/core/song';
 
-import type { SliderProps } from '../../../ui/Slider.tsx';
-import { linearStops, logarithmicStops } from '../../../ui/sliderStops.ts';
+import type { SliderProps } from '../../../ui/slider/Slider.tsx';
+import { linearStops, logarithmicStops } from '../../../ui/slider/sliderStops.ts';
 
 type Control = Pick<SliderProps, 'stops' | 'stopsPerNudge' | 'centred'>;
 

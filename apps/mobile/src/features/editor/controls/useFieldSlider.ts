@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatField } from '../../../i18n/useFormatField.ts';
 import type { OpenSong } from '../../../sync/types.ts';
-import type { SliderProps } from '../../../ui/Slider.tsx';
+import type { SliderProps } from '../../../ui/slider/Slider.tsx';
 import { type ControlName, CONTROLS } from './controls.ts';
 
 export interface Field {

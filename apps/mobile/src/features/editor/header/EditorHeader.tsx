@@ -4,7 +4,8 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSong, useSongState } from '../../../studio/useSong.ts';
+import { useRole } from '../../../studio/useRole.ts';
+import { useSong } from '../../../studio/useSong.ts';
 import { Header } from '../../../ui/Header.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { useEditor } from '../useEditor.ts';
@@ -17,7 +18,7 @@ export function EditorHeader(): ReactNode {
   const navigation = useNavigation();
   const { openSong } = useEditor();
   const title = useSong(openSong, (song) => song.settings.title);
-  const isCreator = useSongState(openSong, ({ details }) => details?.role === 'creator');
+  const { isCreator } = useRole(openSong);
   const openSongMenu = useSongMenu();
 
   return (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useSong } from '../../../studio/useSong.ts';
-import { Slider } from '../../../ui/Slider.tsx';
+import { Slider } from '../../../ui/slider/Slider.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { colors, COMPACT_FONT_SCALE, size, space, trackColor } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';

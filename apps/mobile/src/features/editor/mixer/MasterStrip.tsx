@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSong } from '../../../studio/useSong.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { Sheet } from '../../../ui/Sheet.tsx';
-import { Slider } from '../../../ui/Slider.tsx';
+import { Slider } from '../../../ui/slider/Slider.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { colors, COMPACT_FONT_SCALE, radius, size, space } from '../../../ui/theme.ts';
 import { useCompactFontScale } from '../../../ui/useCompactFontScale.ts';

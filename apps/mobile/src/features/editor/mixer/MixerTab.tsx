@@ -7,7 +7,7 @@ import { shallow } from 'zustand/shallow';
 
 import { useSong } from '../../../studio/useSong.ts';
 import { useTrackName } from '../../../studio/useTrackName.ts';
-import { EmptyState } from '../../../ui/EmptyState.tsx';
+import { EmptyState } from '../../../ui/states/EmptyState.tsx';
 import { useEditor } from '../useEditor.ts';
 import { useSelectedSamplerId } from '../useSelectedSamplerId.ts';
 import { ChannelStrip } from './ChannelStrip.tsx';

@@ -4,7 +4,7 @@ import { PatternPicker } from '../PatternPicker.tsx';
 import { useEditor, useSelection } from '../useEditor.ts';
 import { useSelectedSamplerId } from '../useSelectedSamplerId.ts';
 import { usePatternMenu } from './actions/usePatternMenu.ts';
-import { KitChooser } from './KitChooser.tsx';
+import { KitChooser } from './kits/KitChooser.tsx';
 import { Tracks } from './Tracks.tsx';
 
 export function PatternsTab(): ReactNode {

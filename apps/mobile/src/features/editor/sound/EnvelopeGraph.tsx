@@ -1,12 +1,13 @@
 import { Canvas, DashPathEffect, Path } from '@shopify/react-native-skia';
 import type { Sampler, Tone } from '@stepjam/core/song';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useSongSamples } from '../../../studio/useSamples.ts';
 import type { OpenSong } from '../../../sync/types.ts';
+import { WaveformBars } from '../../../ui/pictures/Waveform.tsx';
 import { colors, trackColor } from '../../../ui/theme.ts';
-import { WaveformBars } from '../../../ui/Waveform.tsx';
+import { useMeasuredSize } from '../useMeasuredSize.ts';
 import { envelopeOutline } from './envelopeOutline.ts';
 
 const HEIGHT = 88;
@@ -23,7 +24,7 @@ interface Props {
 
 /** The envelope, drawn over the waveform that it shapes. */
 export function EnvelopeGraph({ openSong, sampler, overrides }: Props): ReactNode {
-  const [width, setWidth] = useState(0);
+  const [{ width }, onLayout] = useMeasuredSize();
   const { peaks, durationMs } = useSongSamples(openSong).get(sampler.sampleId ?? '') ?? NO_SOUND;
 
   function pathOf(shaped: Sampler): string {
@@ -39,7 +40,7 @@ export function EnvelopeGraph({ openSong, sampler, overrides }: Props): ReactNod
   const color = trackColor(sampler);
 
   return (
-    <View aria-hidden onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View aria-hidden onLayout={onLayout}>
       <Canvas style={styles.canvas}>
         <WaveformBars peaks={peaks} width={width} height={HEIGHT} color={colors.faint} />
         {overrides && (

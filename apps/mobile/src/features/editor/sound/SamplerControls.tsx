@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { OpenSong } from '../../../sync/types.ts';
 import { Segmented } from '../../../ui/Segmented.tsx';
-import { linearStops } from '../../../ui/sliderStops.ts';
+import { linearStops } from '../../../ui/slider/sliderStops.ts';
 import { trackColor } from '../../../ui/theme.ts';
 import { ControlGroup } from '../controls/ControlGroup.tsx';
 import type { ControlName } from '../controls/controls.ts';

@@ -1,12 +1,11 @@
 import { playedSlots } from '@stepjam/core/music';
 import ListMusic from 'lucide-react-native/icons/list-music';
-import Play from 'lucide-react-native/icons/play';
 import Repeat from 'lucide-react-native/icons/repeat';
-import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { PlayIcon } from '../../../studio/PlayIcon.tsx';
 import { usePlayer, usePlayStatus } from '../../../studio/usePlayer.ts';
 import { colors, radius, size, space } from '../../../ui/theme.ts';
 import { showToast } from '../../../ui/toast.tsx';
@@ -39,7 +38,6 @@ export function PlayControls(): ReactNode {
   }
 
   const ModeIcon = playMode === 'song' ? ListMusic : Repeat;
-  const PlayIcon = status === 'stopped' ? Play : Square;
 
   return (
     <>
@@ -60,11 +58,7 @@ export function PlayControls(): ReactNode {
         onPress={playOrStop}
         style={styles.play}
       >
-        {status === 'loading' ? (
-          <ActivityIndicator color={colors.ground} />
-        ) : (
-          <PlayIcon color={colors.ground} fill={colors.ground} size={size.icon} />
-        )}
+        <PlayIcon filled status={status} color={colors.ground} size={size.icon} />
       </Touchable>
     </>
   );

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { ErrorBanner } from '../../../ui/ErrorBanner.tsx';
-import { LoadingState } from '../../../ui/LoadingState.tsx';
 import { SectionTitle } from '../../../ui/SectionTitle.tsx';
+import { ErrorBanner } from '../../../ui/states/ErrorBanner.tsx';
+import { LoadingState } from '../../../ui/states/LoadingState.tsx';
 import type { Entry } from './entries.ts';
 import type { EntryProps } from './EntryMenuButton.tsx';
 import { EntryRow } from './EntryRow.tsx';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../../account/useAccount.ts';
+import { shownMegabytes } from '../../../i18n/amounts.ts';
 import { clockTime } from '../../../i18n/clockTime.ts';
 import { useFormatDate } from '../../../i18n/useFormatDate.ts';
 import { usePersonName } from '../../../i18n/usePersonName.ts';
@@ -12,8 +13,6 @@ import { type ColorName, space } from '../../../ui/theme.ts';
 import type { Entry } from './entries.ts';
 import { EntryMenuButton, type EntryProps } from './EntryMenuButton.tsx';
 import { PlayButton } from './PlayButton.tsx';
-
-const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 const STATUS_COLORS: Record<Entry['status'], ColorName> = {
   published: 'accent',
@@ -35,7 +34,7 @@ export function EntryRow(props: EntryProps): ReactNode {
   const date = useFormatDate()(createdAt, 'moment');
   const length = clockTime(durationMs / 1000);
   const time = elapsedSeconds === null ? length : `${clockTime(elapsedSeconds)} / ${length}`;
-  const megabytes = Math.ceil((sizeBytes / BYTES_PER_MEGABYTE) * 10) / 10;
+  const megabytes = shownMegabytes(sizeBytes);
   const maker =
     remote && remote.userId !== user.id ? [nameOf({ displayName: remote.userName })] : [];
   const facts = [time, t('entry.size', { megabytes }), ...maker].join(' · ');

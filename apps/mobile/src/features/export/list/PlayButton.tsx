@@ -1,10 +1,9 @@
-import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../../services/useServices.ts';
+import { PlayIcon } from '../../../studio/PlayIcon.tsx';
 import { usePlayer, usePlayStatus, useStopOnLeave } from '../../../studio/usePlayer.ts';
 import { colors, radius, size } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
@@ -18,7 +17,6 @@ export function PlayButton({ entry, date }: { entry: Entry; date: string }): Rea
   useStopOnLeave(entry.key);
 
   const isStopped = status === 'stopped';
-  const Icon = isStopped ? Play : Square;
   const ink = isStopped ? colors.text : colors.ground;
 
   function toggle(): void {
@@ -35,11 +33,7 @@ export function PlayButton({ entry, date }: { entry: Entry; date: string }): Rea
       style={[styles.button, !isStopped && styles.playing]}
       onPress={toggle}
     >
-      {status === 'loading' ? (
-        <ActivityIndicator color={ink} />
-      ) : (
-        <Icon color={ink} fill={ink} size={size.smallIcon} />
-      )}
+      <PlayIcon filled status={status} color={ink} size={size.smallIcon} />
     </Touchable>
   );
 }

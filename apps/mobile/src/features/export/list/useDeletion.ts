@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../account/useAccount.ts';
 import { deleteExport } from '../../../api/exports.ts';
 import { orThrow } from '../../../api/orThrow.ts';
-import { useSongState } from '../../../studio/useSong.ts';
+import { useRole } from '../../../studio/useRole.ts';
 import type { OpenSong } from '../../../sync/types.ts';
 import type { Action } from '../../../ui/action.ts';
 import { usePrompts } from '../../../ui/prompts/PromptHost.tsx';
@@ -22,7 +22,7 @@ export function useDeletion(
   const { t } = useTranslation(['export', 'common']);
   const { http, queryClient, localExports, user } = useAccount();
   const { confirm } = usePrompts();
-  const isCreator = useSongState(openSong, ({ details }) => details?.ownerId === user.id);
+  const { isCreator } = useRole(openSong);
 
   async function deleteRemote(exportId: string): Promise<void> {
     const deletion = deleteExport(http, exportId).orElse((failure) =>

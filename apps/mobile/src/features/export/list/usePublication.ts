@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../../account/useAccount.ts';
 import { setPublished } from '../../../api/exports.ts';
 import { orThrow } from '../../../api/orThrow.ts';
-import { useSongState } from '../../../studio/useSong.ts';
+import { useRole } from '../../../studio/useRole.ts';
 import type { OpenSong } from '../../../sync/types.ts';
 import type { Action } from '../../../ui/action.ts';
 import { usePrompts } from '../../../ui/prompts/PromptHost.tsx';
@@ -21,9 +21,9 @@ interface Publication {
 
 export function usePublication(openSong: OpenSong, { remote }: Entry): Publication {
   const { t } = useTranslation('export');
-  const { http, queryClient, user } = useAccount();
+  const { http, queryClient } = useAccount();
   const { confirm } = usePrompts();
-  const isCreator = useSongState(openSong, ({ details }) => details?.ownerId === user.id);
+  const { isCreator } = useRole(openSong);
 
   const { mutate, isPending: isBusy } = useMutation({
     mutationFn: ({ id, published }: { id: string; published: boolean }) =>

@@ -1,13 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { playedSlots } from '@stepjam/core/music';
-import { useQuery } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../../account/useAccount.ts';
-import { participantsQuery } from '../../../studio/participantsQuery.ts';
-import { useSong, useSongState } from '../../../studio/useSong.ts';
+import { useRole } from '../../../studio/useRole.ts';
+import { useSong } from '../../../studio/useSong.ts';
 import type { OpenSong } from '../../../sync/types.ts';
 import { Banner } from '../../../ui/Banner.tsx';
 import { Button } from '../../../ui/Button.tsx';
@@ -21,17 +19,10 @@ interface Props {
 export function Start({ openSong, onStart }: Props): ReactNode {
   const { t } = useTranslation(['export', 'errors']);
   const navigation = useNavigation();
-  const { http, user } = useAccount();
+  const { isParticipant } = useRole(openSong);
   const isEmpty = useSong(openSong, (song) => playedSlots(song).length === 0);
 
-  // The role dates from when the song was opened, and a first edit may have joined it since.
-  const role = useSongState(openSong, ({ details }) => details?.role);
-  const { data: participants } = useQuery(participantsQuery(http, openSong.id));
-  const hasJoined = participants?.some(({ userId }) => userId === user.id);
-
-  if (role === 'removed' || (role === 'visitor' && !hasJoined)) {
-    return <Banner message={t('participantsOnly')} />;
-  }
+  if (!isParticipant) return <Banner message={t('participantsOnly')} />;
 
   if (isEmpty) {
     const toArranger = StackActions.popTo('SongEditor', { songId: openSong.id, tab: 'arranger' });

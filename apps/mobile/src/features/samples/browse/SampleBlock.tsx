@@ -3,8 +3,8 @@ import type { Sample } from '@stepjam/core/api/samples';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { WaveformBars } from '../../../ui/pictures/Waveform.tsx';
 import { colors, size, space } from '../../../ui/theme.ts';
-import { WaveformBars } from '../../../ui/Waveform.tsx';
 import { SampleRow } from './SampleRow.tsx';
 
 const ROW_HEIGHT = 60;

@@ -6,10 +6,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { EmptyState } from '../../../ui/EmptyState.tsx';
-import { ErrorBanner } from '../../../ui/ErrorBanner.tsx';
-import { ErrorState } from '../../../ui/ErrorState.tsx';
-import { LoadingState } from '../../../ui/LoadingState.tsx';
+import { EmptyState } from '../../../ui/states/EmptyState.tsx';
+import { ErrorBanner } from '../../../ui/states/ErrorBanner.tsx';
+import { LoadingOrError } from '../../../ui/states/LoadingOrError.tsx';
+import { LoadingState } from '../../../ui/states/LoadingState.tsx';
 import type { SampleFilter } from './filterSamples.ts';
 import { SampleBlock } from './SampleBlock.tsx';
 import { useSampleList, type SampleSource } from './useSampleList.ts';
@@ -26,10 +26,10 @@ interface Props {
 
 export function SampleList({ source, filter, selectedId, onPress }: Props): ReactNode {
   const { t } = useTranslation('samples');
-  const { samples, error, refetch, loadMore } = useSampleList(source, filter);
+  const { items: samples, error, refetch, loadMore } = useSampleList(source, filter);
   const retry = (): void => void refetch();
 
-  if (!samples) return error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />;
+  if (!samples) return <LoadingOrError error={error} onRetry={retry} />;
 
   const isNarrowed = filter.search.trim() !== '' || filter.category !== undefined;
   const emptiness = isNarrowed || source === 'builtin' ? 'search' : source;

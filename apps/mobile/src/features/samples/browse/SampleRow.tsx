@@ -1,17 +1,16 @@
 import type { Sample } from '@stepjam/core/api/samples';
-import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../../account/useAccount.ts';
+import { shownSeconds } from '../../../i18n/amounts.ts';
 import { useNoteNames } from '../../../i18n/useNoteNames.ts';
+import { PlayIcon } from '../../../studio/PlayIcon.tsx';
 import { usePlayStatus } from '../../../studio/usePlayer.ts';
 import { Text } from '../../../ui/Text.tsx';
 import { colors, size, space } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
-import { formatDuration } from '../formatDuration.ts';
 import { SampleMenuButton } from './SampleMenuButton.tsx';
 
 interface Props {
@@ -28,7 +27,6 @@ export function SampleRow({ sample, height, waveWidth, selected, onPress }: Prop
   const facts = useFacts(sample);
   const status = usePlayStatus(sample.id);
 
-  const Icon = status === 'playing' ? Square : Play;
   const ink = selected ? colors.accent : colors.quiet;
 
   return (
@@ -43,11 +41,7 @@ export function SampleRow({ sample, height, waveWidth, selected, onPress }: Prop
         onPress={onPress}
       >
         <View style={styles.icon}>
-          {status === 'loading' ? (
-            <ActivityIndicator color={ink} />
-          ) : (
-            <Icon color={ink} size={18} />
-          )}
+          <PlayIcon status={status} color={ink} size={18} />
         </View>
         <View style={styles.texts}>
           <Text numberOfLines={1}>{sample.name}</Text>
@@ -70,7 +64,7 @@ function useFacts(sample: Sample): string[] {
     isMine ? sample.shared && t('row.shared') : sample.ownerName,
     t(`shelves.${sample.category}`),
     sample.basePitch !== null && pitchName(sample.basePitch),
-    formatDuration(t, sample.durationMs),
+    t('seconds', { seconds: shownSeconds(sample.durationMs) }),
   ].flatMap((fact) => fact || []);
 }
 

@@ -9,9 +9,8 @@ import { useKits } from '../../../studio/useKits.ts';
 import { useBuiltinSamples } from '../../../studio/useSamples.ts';
 import { useSong } from '../../../studio/useSong.ts';
 import type { OpenSong } from '../../../sync/types.ts';
-import { ErrorState } from '../../../ui/ErrorState.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
-import { LoadingState } from '../../../ui/LoadingState.tsx';
+import { LoadingOrError } from '../../../ui/states/LoadingOrError.tsx';
 import { colors, size } from '../../../ui/theme.ts';
 
 interface Props {
@@ -25,8 +24,7 @@ export function KitList({ openSong, onAdd }: Props): ReactNode {
   const { data: library = [] } = useBuiltinSamples();
   const samplers = useSong(openSong, (song) => song.samplers);
 
-  if (!kits)
-    return error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />;
+  if (!kits) return <LoadingOrError error={error} onRetry={() => void refetch()} />;
 
   function soundsOf(kit: Kit): string {
     return kit.samplers

@@ -4,10 +4,10 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { shownSeconds } from '../../../i18n/amounts.ts';
 import { IconButton } from '../../../ui/IconButton.tsx';
 import { ListRow } from '../../../ui/ListRow.tsx';
 import { RowGroup } from '../../../ui/RowGroup.tsx';
-import { formatDuration } from '../formatDuration.ts';
 import type { PickedWav } from './pickWav.ts';
 
 interface Props {
@@ -19,7 +19,7 @@ export function FileCard({ wav: { fileName, pcm }, onChooseAnother }: Props): Re
   const { t } = useTranslation('samples');
 
   const facts = [
-    formatDuration(t, durationMsOf(pcm)),
+    t('seconds', { seconds: shownSeconds(durationMsOf(pcm)) }),
     t(pcm.channelCount === 1 ? 'upload.mono' : 'upload.stereo'),
     t('upload.format', { bitDepth: pcm.bitDepth, kilohertz: pcm.sampleRateHz / 1000 }),
   ];

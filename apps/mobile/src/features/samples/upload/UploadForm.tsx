@@ -10,7 +10,7 @@ import { Button } from '../../../ui/Button.tsx';
 import { ProgressBar } from '../../../ui/ProgressBar.tsx';
 import { Text } from '../../../ui/Text.tsx';
 import { size, space } from '../../../ui/theme.ts';
-import { SampleForm } from '../SampleForm.tsx';
+import { SampleForm } from '../form/SampleForm.tsx';
 import { describeRefusal } from './describeRefusal.ts';
 import { FileCard } from './FileCard.tsx';
 import type { PickedWav } from './pickWav.ts';

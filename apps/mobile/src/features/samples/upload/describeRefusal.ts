@@ -1,13 +1,7 @@
 import type { TFunction } from 'i18next';
 
+import { shownMegabytes, shownSeconds } from '../../../i18n/amounts.ts';
 import type { FileRefusal } from './pickWav.ts';
-
-const MEGABYTE = 1024 * 1024;
-
-/** So that a file just past a limit never reads as being on it. */
-function upToTenth(value: number): number {
-  return Math.ceil(value * 10) / 10;
-}
 
 /** The rule that a file breaks, then what the file is and what to do about it. */
 export function describeRefusal(
@@ -17,8 +11,8 @@ export function describeRefusal(
   const cause = refusal.reason === 'not_wav' && refusal.fileType ? 'other_format' : refusal.reason;
   const values = {
     ...refusal,
-    ...(refusal.reason === 'too_long' && { seconds: upToTenth(refusal.durationMs / 1000) }),
-    ...(refusal.reason === 'too_big' && { megabytes: upToTenth(refusal.sizeBytes / MEGABYTE) }),
+    ...(refusal.reason === 'too_long' && { seconds: shownSeconds(refusal.durationMs) }),
+    ...(refusal.reason === 'too_big' && { megabytes: shownMegabytes(refusal.sizeBytes) }),
   };
 
   return {

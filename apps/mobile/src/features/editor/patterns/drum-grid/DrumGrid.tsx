@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, space } from '../../../../ui/theme.ts';
+import { useMeasuredSize } from '../../useMeasuredSize.ts';
 import { NoteFlashes } from '../NoteFlashes.tsx';
 import { notesStartingIn, type Cell, type PatternTrack } from '../patternTrack.ts';
 import { TouchGrid } from '../strokes/TouchGrid.tsx';
 import type { Tool } from '../strokes/useGridTouch.ts';
-import { useMeasuredSize } from '../strokes/useMeasuredSize.ts';
 import { useTrackTools } from '../toolbox.ts';
 import { useHeightClass } from '../useHeightClass.ts';
 import { usePage } from '../usePage.ts';

@@ -1,32 +1,21 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../../ui/Button.tsx';
 import { Text } from '../../../../ui/Text.tsx';
 import { colors, COMPACT_FONT_SCALE, size, space } from '../../../../ui/theme.ts';
 import { Touchable } from '../../../../ui/Touchable.tsx';
 import { usePatternMenu } from '../actions/usePatternMenu.ts';
-import { useAddSampler } from '../useAddSampler.ts';
+import { AddSamplerButton } from '../AddSamplerButton.tsx';
 
 export function OverviewFooter({ pattern }: { pattern: number }): ReactNode {
   const { t } = useTranslation(['patterns', 'music']);
-  const addSampler = useAddSampler();
   const openPatternMenu = usePatternMenu();
 
   return (
     <View style={styles.footer}>
-      <Button
-        compact
-        variant="link"
-        icon={Plus}
-        label={t('addSampler.title')}
-        testID="add-sampler"
-        onPress={addSampler}
-        style={styles.add}
-      />
+      <AddSamplerButton />
       <Touchable
         aria-label={t('pattern.menu')}
         testID="pattern-menu"
@@ -44,6 +33,5 @@ export function OverviewFooter({ pattern }: { pattern: number }): ReactNode {
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', justifyContent: 'space-between' },
-  add: { flexShrink: 1 },
   menu: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: 15 },
 });

@@ -7,11 +7,11 @@ import Animated from 'react-native-reanimated';
 
 import { useNoteNames } from '../../../../i18n/useNoteNames.ts';
 import { radius } from '../../../../ui/theme.ts';
+import { useMeasuredSize } from '../../useMeasuredSize.ts';
 import { NoteFlashes } from '../NoteFlashes.tsx';
 import { notesStartingIn, type Cell, type PatternTrack } from '../patternTrack.ts';
 import { TouchGrid } from '../strokes/TouchGrid.tsx';
 import type { Tool } from '../strokes/useGridTouch.ts';
-import { useMeasuredSize } from '../strokes/useMeasuredSize.ts';
 import { useTrackTools } from '../toolbox.ts';
 import { PitchGutter } from './PitchGutter.tsx';
 import { noteBox } from './rollGeometry.ts';

@@ -1,26 +1,23 @@
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFailureMessage } from '../../../i18n/useFailureMessage.ts';
-import { useKits } from '../../../studio/useKits.ts';
-import { Banner } from '../../../ui/Banner.tsx';
-import { Button } from '../../../ui/Button.tsx';
-import { LoadingState } from '../../../ui/LoadingState.tsx';
-import { ScrollBody } from '../../../ui/ScrollBody.tsx';
-import { Text } from '../../../ui/Text.tsx';
-import { size, space } from '../../../ui/theme.ts';
+import { useFailureMessage } from '../../../../i18n/useFailureMessage.ts';
+import { useKits } from '../../../../studio/useKits.ts';
+import { Banner } from '../../../../ui/Banner.tsx';
+import { ScrollBody } from '../../../../ui/ScrollBody.tsx';
+import { LoadingState } from '../../../../ui/states/LoadingState.tsx';
+import { Text } from '../../../../ui/Text.tsx';
+import { size, space } from '../../../../ui/theme.ts';
+import { AddSamplerButton } from '../AddSamplerButton.tsx';
+import { LengthSelector } from '../panel/LengthSelector.tsx';
 import { KitCard } from './KitCard.tsx';
-import { LengthSelector } from './panel/LengthSelector.tsx';
-import { useAddSampler } from './useAddSampler.ts';
 
 /** What a song with no samplers shows. */
 export function KitChooser({ pattern }: { pattern: number }): ReactNode {
   const { t } = useTranslation(['patterns', 'common']);
   const messageOf = useFailureMessage();
   const { data: kits, error, isPending, refetch } = useKits();
-  const addSampler = useAddSampler();
 
   return (
     <View style={styles.column}>
@@ -48,15 +45,7 @@ export function KitChooser({ pattern }: { pattern: number }): ReactNode {
       </ScrollBody>
 
       <View style={styles.footer}>
-        <Button
-          compact
-          variant="link"
-          icon={Plus}
-          label={t('addSampler.title')}
-          testID="add-sampler"
-          onPress={addSampler}
-          style={styles.add}
-        />
+        <AddSamplerButton />
         <LengthSelector pattern={pattern} />
       </View>
     </View>
@@ -74,5 +63,4 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
     paddingVertical: 6,
   },
-  add: { flexShrink: 1 },
 });

@@ -2,8 +2,8 @@ import { SAMPLE_CATEGORIES, type SampleCategory } from '@stepjam/core/api/sample
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '../../ui/ListRow.tsx';
-import { usePrompts } from '../../ui/prompts/PromptHost.tsx';
+import { ListRow } from '../../../ui/ListRow.tsx';
+import { usePrompts } from '../../../ui/prompts/PromptHost.tsx';
 
 interface Props {
   value: SampleCategory;

@@ -3,9 +3,9 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ApiFailure } from '../api/failure.ts';
-import { failureOf } from '../api/orThrow.ts';
-import { useFailureMessage } from '../i18n/useFailureMessage.ts';
+import type { ApiFailure } from '../../api/failure.ts';
+import { failureOf } from '../../api/orThrow.ts';
+import { useFailureMessage } from '../../i18n/useFailureMessage.ts';
 import { EmptyState } from './EmptyState.tsx';
 
 interface Props {

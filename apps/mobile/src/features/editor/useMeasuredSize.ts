@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-import type { Size } from './grid.ts';
+import type { Size } from './patterns/strokes/grid.ts';
 
 /** Not zero, which geometry would divide by. */
 const UNMEASURED: Size = { width: 1, height: 1 };

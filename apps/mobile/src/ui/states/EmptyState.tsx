@@ -2,10 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { Action } from './action.ts';
-import { Button } from './Button.tsx';
-import { Text } from './Text.tsx';
-import { colors, radius, space } from './theme.ts';
+import type { Action } from '../action.ts';
+import { Button } from '../Button.tsx';
+import { Text } from '../Text.tsx';
+import { colors, radius, space } from '../theme.ts';
 
 interface Props {
   icon?: LucideIcon;

@@ -3,9 +3,9 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { colors, radius, size } from '../theme.ts';
+import { useAdjustActions } from '../useAdjustActions.ts';
 import { nearestStopIndex, type Stops } from './sliderStops.ts';
-import { colors, radius, size } from './theme.ts';
-import { useAdjustActions } from './useAdjustActions.ts';
 
 const THUMB_SIZE = 22;
 const TRACK_HEIGHT = 6;

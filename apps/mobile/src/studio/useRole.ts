@@ -1,5 +1,5 @@
-import { useSongState } from '../../studio/useSong.ts';
-import type { OpenSong } from '../../sync/types.ts';
+import type { OpenSong } from '../sync/types.ts';
+import { useSongState } from './useSong.ts';
 
 export function useRole(openSong: OpenSong): { isCreator: boolean; isParticipant: boolean } {
   const role = useSongState(openSong, ({ details }) => details?.role);

@@ -7,13 +7,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useNoteNames } from '../../i18n/useNoteNames.ts';
-import { useAppForm } from '../../ui/form/useAppForm.ts';
-import { useCloseWhenSaved } from '../../ui/form/useCloseWhenSaved.ts';
-import { RowGroup } from '../../ui/RowGroup.tsx';
-import { ScrollBody } from '../../ui/ScrollBody.tsx';
-import { SliderField } from '../../ui/SliderField.tsx';
-import { opacity, space } from '../../ui/theme.ts';
+import { useNoteNames } from '../../../i18n/useNoteNames.ts';
+import { useAppForm } from '../../../ui/form/useAppForm.ts';
+import { useCloseWhenSaved } from '../../../ui/form/useCloseWhenSaved.ts';
+import { RowGroup } from '../../../ui/RowGroup.tsx';
+import { ScrollBody } from '../../../ui/ScrollBody.tsx';
+import { SliderField } from '../../../ui/slider/SliderField.tsx';
+import { opacity, space } from '../../../ui/theme.ts';
 import { CategoryRow } from './CategoryRow.tsx';
 import { SwitchRow } from './SwitchRow.tsx';
 

@@ -7,8 +7,12 @@ import {
 } from '@stepjam/core/song';
 import Drum from 'lucide-react-native/icons/drum';
 import Piano from 'lucide-react-native/icons/piano';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { Button } from '../../../ui/Button.tsx';
 import { usePrompts } from '../../../ui/prompts/PromptHost.tsx';
 import { showToast } from '../../../ui/toast.tsx';
 import { useEditor } from '../useEditor.ts';
@@ -16,7 +20,7 @@ import { useEditor } from '../useEditor.ts';
 const ICONS = { drum: Drum, instrument: Piano };
 
 /** Asks which kind of sampler, then opens the picker of sounds unless that kind is full. */
-export function useAddSampler(): () => void {
+export function AddSamplerButton(): ReactNode {
   const { t } = useTranslation(['patterns', 'music']);
   const navigation = useNavigation();
   const { openMenu } = usePrompts();
@@ -32,7 +36,7 @@ export function useAddSampler(): () => void {
     else showToast(t(`addSampler.full.${kind}`, { max }), { tone: 'error' });
   }
 
-  return () => {
+  function askForKind(): void {
     const items = SAMPLER_KINDS.map((kind) => ({
       icon: ICONS[kind],
       label: t(`music:kinds.${kind}`),
@@ -41,5 +45,21 @@ export function useAddSampler(): () => void {
       onPress: () => add(kind),
     }));
     openMenu({ title: t('addSampler.title'), items });
-  };
+  }
+
+  return (
+    <Button
+      compact
+      variant="link"
+      icon={Plus}
+      label={t('addSampler.title')}
+      testID="add-sampler"
+      onPress={askForKind}
+      style={styles.button}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  button: { flexShrink: 1 },
+});

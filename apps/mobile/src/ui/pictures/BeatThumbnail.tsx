@@ -1,8 +1,8 @@
-import { type SamplerKind, STEPS_PER_MEASURE } from '@stepjam/core/song';
+import { type MeasureRow, STEPS_PER_MEASURE } from '@stepjam/core/song';
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import { colors, trackColor } from './theme.ts';
+import { colors, trackColor } from '../theme.ts';
 
 const MAX_ROWS = 6;
 const STEP_WIDTH = 5;
@@ -10,15 +10,8 @@ const ROW_HEIGHT = 8;
 const STEPS = Array.from({ length: STEPS_PER_MEASURE }, (_, step) => step);
 const BLANK_ROW = { color: colors.line, steps: 2 ** STEPS_PER_MEASURE - 1 };
 
-export interface ThumbnailTrack {
-  kind: SamplerKind;
-  slot: number;
-  /** One measure: bit `n` is set if step `n` has a note. */
-  steps: number;
-}
-
 interface Props {
-  tracks: readonly ThumbnailTrack[];
+  tracks: readonly MeasureRow[];
   width: number | '100%';
   height: number;
 }

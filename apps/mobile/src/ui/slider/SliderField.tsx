@@ -5,11 +5,11 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from './IconButton.tsx';
+import { IconButton } from '../IconButton.tsx';
+import { Text } from '../Text.tsx';
+import { colors, space } from '../theme.ts';
 import { Slider } from './Slider.tsx';
 import { linearStops } from './sliderStops.ts';
-import { Text } from './Text.tsx';
-import { colors, space } from './theme.ts';
 
 interface Props {
   label: string;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, space, trackColor } from './theme.ts';
+import { colors, radius, space, trackColor } from '../theme.ts';
 
 const ROWS = [
   { color: trackColor({ kind: 'drum', slot: 1 }), steps: 'x..x.x..' },

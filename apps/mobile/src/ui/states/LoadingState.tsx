@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Text } from './Text.tsx';
-import { colors, space } from './theme.ts';
+import { Text } from '../Text.tsx';
+import { colors, space } from '../theme.ts';
 
 export function LoadingState({ message }: { message?: string }): ReactNode {
   const { t } = useTranslation();

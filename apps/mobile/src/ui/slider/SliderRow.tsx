@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Text } from '../Text.tsx';
+import { colors, COMPACT_FONT_SCALE, size } from '../theme.ts';
+import { useCompactFontScale } from '../useCompactFontScale.ts';
 import { Slider, type SliderProps } from './Slider.tsx';
-import { Text } from './Text.tsx';
-import { colors, COMPACT_FONT_SCALE, size } from './theme.ts';
-import { useCompactFontScale } from './useCompactFontScale.ts';
 
 interface Props extends SliderProps {
   /** A shorter name to show, where the screen already says whose control this is. */

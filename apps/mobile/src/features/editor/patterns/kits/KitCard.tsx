@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useServices } from '../../../services/useServices.ts';
-import { useBuiltinSamples } from '../../../studio/useSamples.ts';
-import { Text } from '../../../ui/Text.tsx';
-import { colors, radius, space, trackColor } from '../../../ui/theme.ts';
-import { Touchable } from '../../../ui/Touchable.tsx';
-import { Waveform } from '../../../ui/Waveform.tsx';
-import { useEditor } from '../useEditor.ts';
+import { useServices } from '../../../../services/useServices.ts';
+import { useBuiltinSamples } from '../../../../studio/useSamples.ts';
+import { Waveform } from '../../../../ui/pictures/Waveform.tsx';
+import { Text } from '../../../../ui/Text.tsx';
+import { colors, radius, space, trackColor } from '../../../../ui/theme.ts';
+import { Touchable } from '../../../../ui/Touchable.tsx';
+import { useEditor } from '../../useEditor.ts';
 
 /** Shows a kit by its kick and its instruments. One tap adds all of its samplers. */
 export function KitCard({ kit, index }: { kit: Kit; index: number }): ReactNode {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
-import { ListRow } from '../../ui/ListRow.tsx';
-import { colors } from '../../ui/theme.ts';
+import { ListRow } from '../../../ui/ListRow.tsx';
+import { colors } from '../../../ui/theme.ts';
 
 const TRACK_COLORS = { false: colors.faint, true: colors.accent };
 
