@@ -6,6 +6,9 @@ import type { Action } from '../../../../ui/action.ts';
 import { Text } from '../../../../ui/Text.tsx';
 import { colors, COMPACT_FONT_SCALE, radius, size, space } from '../../../../ui/theme.ts';
 import { Touchable } from '../../../../ui/Touchable.tsx';
+import { useCompactFontScale } from '../../../../ui/useCompactFontScale.ts';
+
+const TITLE_WIDTH = 72;
 
 interface Props {
   title: string;
@@ -14,6 +17,8 @@ interface Props {
 
 /** One action and the ways to do it. A screen reader hears the two together: "Copy: Track". */
 export function ActionRow({ title, choices }: Props): ReactNode {
+  const titleWidth = TITLE_WIDTH * useCompactFontScale();
+
   return (
     <View style={styles.row}>
       <Text
@@ -21,7 +26,7 @@ export function ActionRow({ title, choices }: Props): ReactNode {
         variant="detail"
         color="quiet"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={styles.title}
+        style={{ width: titleWidth }}
       >
         {title}
       </Text>
@@ -40,7 +45,6 @@ export function ActionRow({ title, choices }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  title: { width: 72 },
   choice: {
     flex: 1,
     minHeight: size.touch,
