@@ -22,7 +22,7 @@ export function useRemix(versionId?: string): UseMutationResult<SongReply, Error
     onSuccess: ({ id }) => {
       void queryClient.invalidateQueries({ queryKey: SONG_LIST_KEY });
       showToast(t('remixed'), { tone: 'success' });
-      navigation.navigate('SongEditor', { songId: id }, { pop: true });
+      if (navigation.isFocused()) navigation.navigate('SongEditor', { songId: id }, { pop: true });
     },
     onError: showFailure,
   });

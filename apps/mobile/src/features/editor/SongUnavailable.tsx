@@ -4,13 +4,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BACK_TO_SONGS } from '../../navigation/actions.ts';
 import type { SongState } from '../../sync/types.ts';
 import { Header } from '../../ui/Header.tsx';
 import { EmptyState } from '../../ui/states/EmptyState.tsx';
 import { LoadingState } from '../../ui/states/LoadingState.tsx';
 import { showToast } from '../../ui/toast.tsx';
 
-const BACK_TO_SONGS = StackActions.popTo('Tabs', { screen: 'Songs' });
 const CLOSE_SCREENS_ABOVE = StackActions.popTo('SongEditor', undefined, { merge: true });
 
 interface Props {

@@ -1,10 +1,11 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { playedSlots } from '@stepjam/core/music';
 import { orderedSamplers, type Sampler } from '@stepjam/core/song';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { heardSamplers } from '../../audio/render/loadSounds.ts';
+import { backToEditor } from '../../navigation/actions.ts';
 import { useSongState } from '../../studio/useSong.ts';
 import { useTrackName } from '../../studio/useTrackName.ts';
 import type { OpenSong } from '../../sync/types.ts';
@@ -24,7 +25,7 @@ export function MixNotices({ openSong }: { openSong: OpenSong }): ReactNode {
   const muted = samplers.filter((sampler) => sampler.muted);
   const soundless = heard.filter(({ sampleId }) => sampleId === null);
 
-  const toMixer = StackActions.popTo('SongEditor', { songId: song.id, tab: 'mixer' });
+  const toMixer = backToEditor({ songId: song.id, tab: 'mixer' });
   const action = { label: t('mix.openMixer'), onPress: () => navigation.dispatch(toMixer) };
 
   function noticeOf(kind: 'soloed' | 'muted' | 'soundless', tracks: Sampler[]): ReactNode {

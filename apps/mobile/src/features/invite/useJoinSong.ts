@@ -14,6 +14,8 @@ export function useJoinSong(): (token: string) => ResultAsync<void, ApiFailure> 
   return (token) =>
     acceptInvitation(http, token).map((songId) => {
       void queryClient.invalidateQueries({ queryKey: SONG_LIST_KEY });
+      if (!navigation.isFocused()) return;
+
       navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'SongEditor', params: { songId } }] });
     });
 }

@@ -5,10 +5,11 @@ import { createPerson } from '../../../test/person.ts';
 import { launchApp } from '../../../test/phone.tsx';
 import { orThrow } from '../../api/orThrow.ts';
 import { listSongs } from '../../api/songs.ts';
+import type { Services } from '../../services/services.ts';
 
-async function startNewSong(title: string) {
+async function startNewSong(title: string, services?: Partial<Services>) {
   const creator = await createPerson('Creator');
-  const phone = launchApp({ signedInAs: creator });
+  const phone = launchApp({ signedInAs: creator, services });
   await tap('New song');
   await type('Title', title);
 
@@ -54,4 +55,22 @@ test('closing asks before it discards a typed title', async () => {
   await tap('Discard');
 
   expect(await screen.findByText('No songs yet')).toBeOnTheScreen();
+});
+
+test('a song that is made after the screen was closed is listed, and does not replace Songs', async () => {
+  await startNewSong('Late', {
+    async fetch(url, options) {
+      if (options.method === 'POST') {
+        await tap('Close');
+        await tap('Discard');
+        await screen.findByRole('heading', { name: 'Songs' });
+      }
+      return fetch(url, options);
+    },
+  });
+
+  await tap('Create song');
+
+  await screen.findByText('Late');
+  expect(screen.getByRole('heading', { name: 'Songs' })).toBeOnTheScreen();
 });

@@ -34,7 +34,8 @@ export function NewSongScreen({ navigation }: ScreenProps<'NewSong'>): ReactNode
 
   function openEditor({ id }: { id: string }): void {
     void queryClient.invalidateQueries({ queryKey: SONG_LIST_KEY });
-    navigation.replace('SongEditor', { songId: id });
+    // From a screen that was closed meanwhile, this would replace Songs.
+    if (navigation.isFocused()) navigation.replace('SongEditor', { songId: id });
   }
 
   const form = useAppForm({

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '../../account/useAccount.ts';
 import { orThrow } from '../../api/orThrow.ts';
 import { deleteSong, removeParticipant } from '../../api/songAccess.ts';
+import { BACK_TO_SONGS } from '../../navigation/actions.ts';
 import { useParticipants } from '../../studio/useParticipants.ts';
 import { Button } from '../../ui/Button.tsx';
 import { usePrompts } from '../../ui/prompts/PromptHost.tsx';
@@ -34,7 +35,9 @@ export function DeleteOrLeaveButton({
     mutationFn: () =>
       orThrow(isCreator ? deleteSong(http, songId) : removeParticipant(http, songId, user.id)),
     onError: useFailureToast(),
-    onSuccess: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Songs' })),
+    onSuccess() {
+      if (navigation.isFocused()) navigation.dispatch(BACK_TO_SONGS);
+    },
   });
 
   if (!isCreator && !takesPart) return null;

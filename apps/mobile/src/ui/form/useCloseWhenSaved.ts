@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-
+import { useCloseWhen } from '../../navigation/useCloseWhen.ts';
 import { useDiscardPrompt } from './useDiscardPrompt.ts';
 
 interface FormState {
@@ -10,12 +8,6 @@ interface FormState {
 
 /** Goes back once a form is saved. Until then, leaving it with changes asks first. */
 export function useCloseWhenSaved({ isChanged, isSaved }: FormState): void {
-  const navigation = useNavigation();
-
   useDiscardPrompt(isChanged && !isSaved);
-
-  // In an effect, by which time the prompt has stood down.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  useCloseWhen(isSaved);
 }

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserX from 'lucide-react-native/icons/user-x';
@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { usePersonName } from '../../../i18n/usePersonName.ts';
+import { backToEditor } from '../../../navigation/actions.ts';
 import { Avatar } from '../../../ui/Avatar.tsx';
 import { Dot } from '../../../ui/Dot.tsx';
 import { IconButton } from '../../../ui/IconButton.tsx';
@@ -82,7 +83,7 @@ export function EditRow({ songId, entry, timeAgo, revert }: Props): ReactNode {
           />
         )
       }
-      onPress={() => navigation.dispatch(StackActions.popTo('SongEditor', { songId, ...place }))}
+      onPress={() => navigation.dispatch(backToEditor({ songId, ...place }))}
     />
   );
 }

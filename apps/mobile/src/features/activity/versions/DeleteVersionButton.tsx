@@ -28,7 +28,7 @@ export function DeleteVersionButton({ songId, versionId, name }: Props): ReactNo
     if (result.isErr()) return showFailure(result.error);
 
     void queryClient.invalidateQueries({ queryKey: versionsKey(songId) });
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   function ask(): void {

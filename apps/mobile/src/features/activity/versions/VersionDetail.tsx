@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { VersionReply } from '@stepjam/core/api/history';
 import { fromContent } from '@stepjam/core/song';
 import { useMemo, type ReactNode } from 'react';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../../account/useAccount.ts';
+import { backToEditor } from '../../../navigation/actions.ts';
 import { useRemix } from '../../../studio/useRemix.ts';
 import { useRole } from '../../../studio/useRole.ts';
 import type { OpenSong } from '../../../sync/types.ts';
@@ -39,7 +40,9 @@ export function VersionDetail({
 
   async function restore(): Promise<void> {
     const isRestored = await rewrite.restore({ versionId }, t('version.restored'));
-    if (isRestored) navigation.dispatch(StackActions.popTo('SongEditor', { songId }));
+    if (isRestored && navigation.isFocused()) {
+      navigation.dispatch(backToEditor({ songId }));
+    }
   }
 
   return (

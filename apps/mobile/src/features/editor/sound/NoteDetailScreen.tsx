@@ -15,6 +15,7 @@ import { View } from 'react-native';
 
 import { useNoteNames } from '../../../i18n/useNoteNames.ts';
 import type { ScreenProps } from '../../../navigation/routes.ts';
+import { useCloseWhen } from '../../../navigation/useCloseWhen.ts';
 import { useOpenSong } from '../../../studio/useOpenSong.ts';
 import { usePlayer } from '../../../studio/usePlayer.ts';
 import { useSong } from '../../../studio/useSong.ts';
@@ -25,7 +26,6 @@ import { FieldRow } from '../controls/FieldRow.tsx';
 import type { Field } from '../controls/useFieldSlider.ts';
 import { EnvelopeGraph } from './EnvelopeGraph.tsx';
 import { SoundSheet } from './SoundSheet.tsx';
-import { useCloseWhenGone } from './useCloseWhenGone.ts';
 
 /** A drum plays its sample through, so its notes have no length to set. */
 const OWN_FIELDS = {
@@ -43,7 +43,7 @@ export function NoteDetailScreen({ route }: ScreenProps<'NoteDetail'>): ReactNod
   const sampler = useSong(openSong, (song) => song.samplers.get(place.samplerId));
   const note = useSong(openSong, (song) => noteAt(song, place));
 
-  useCloseWhenGone(!note);
+  useCloseWhen(!note);
   if (!sampler || !note) return null;
 
   function audition(): void {

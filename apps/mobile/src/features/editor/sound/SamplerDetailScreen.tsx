@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useNoteNames } from '../../../i18n/useNoteNames.ts';
 import type { ScreenProps } from '../../../navigation/routes.ts';
+import { useCloseWhen } from '../../../navigation/useCloseWhen.ts';
 import { useOpenSong } from '../../../studio/useOpenSong.ts';
 import { usePlayStatus } from '../../../studio/usePlayer.ts';
 import { useSong } from '../../../studio/useSong.ts';
@@ -18,7 +19,6 @@ import { SamplerControls } from './SamplerControls.tsx';
 import { ScalePicker } from './ScalePicker.tsx';
 import { SoundSheet } from './SoundSheet.tsx';
 import { useAuditionSampler } from './useAuditionSampler.ts';
-import { useCloseWhenGone } from './useCloseWhenGone.ts';
 
 export function SamplerDetailScreen({
   route,
@@ -34,7 +34,7 @@ export function SamplerDetailScreen({
   const audition = useAuditionSampler(openSong, samplerId);
   const isStopped = usePlayStatus(songId) === 'stopped';
 
-  useCloseWhenGone(!sampler);
+  useCloseWhen(!sampler);
   if (!sampler) return null;
 
   const name = nameOf(sampler);

@@ -1,9 +1,10 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { playedSlots } from '@stepjam/core/music';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { backToEditor } from '../../../navigation/actions.ts';
 import { useRole } from '../../../studio/useRole.ts';
 import { useSong } from '../../../studio/useSong.ts';
 import type { OpenSong } from '../../../sync/types.ts';
@@ -25,7 +26,7 @@ export function Start({ openSong, onStart }: Props): ReactNode {
   if (!isParticipant) return <Banner message={t('participantsOnly')} />;
 
   if (isEmpty) {
-    const toArranger = StackActions.popTo('SongEditor', { songId: openSong.id, tab: 'arranger' });
+    const toArranger = backToEditor({ songId: openSong.id, tab: 'arranger' });
 
     return (
       <>

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { Sample } from '@stepjam/core/api/samples';
 import {
   createSampler,
@@ -10,6 +10,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { backToEditor } from '../../../navigation/actions.ts';
 import { useServices } from '../../../services/useServices.ts';
 import { useSong } from '../../../studio/useSong.ts';
 import type { OpenSong } from '../../../sync/types.ts';
@@ -43,7 +44,7 @@ export function AddSampler({ openSong, kind }: Props): ReactNode {
     if (openSong.edit(changes).isErr()) return;
 
     const firstAdded = { songId: openSong.id, samplerId: changes[0]?.entityId };
-    navigation.dispatch(StackActions.popTo('SongEditor', firstAdded));
+    navigation.dispatch(backToEditor(firstAdded));
   }
 
   return (
