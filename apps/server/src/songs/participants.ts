@@ -5,14 +5,26 @@ import type { Tx } from '../db/database.ts';
 import { ApiError } from '../http/ApiError.ts';
 import { lockSong, requireAccess } from './access.ts';
 
+export const MAX_LISTED_PARTICIPANTS = 200;
+
+/** Of a crowd, it lists the creator, the caller, the invited, and then whoever joined last. */
 export async function listParticipants(tx: Tx, songId: string): Promise<Participant[]> {
   await requireAccess(tx, songId, 'read');
 
-  const rows = await tx
+  const listed = tx
     .selectFrom('participants')
+    .selectAll()
+    .where('songId', '=', songId)
+    .orderBy('role')
+    .orderBy(sql`user_id = current_user_id()`, 'desc')
+    .orderBy('isInvited', 'desc')
+    .orderBy('joinedAt', 'desc')
+    .limit(MAX_LISTED_PARTICIPANTS);
+
+  const rows = await tx
+    .selectFrom(listed.as('listed'))
     .innerJoin('users', 'users.id', 'userId')
     .select(['userId', 'displayName', 'role', 'isInvited', 'joinedAt'])
-    .where('songId', '=', songId)
     .orderBy('role')
     .orderBy('joinedAt')
     .execute();

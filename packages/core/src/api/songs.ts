@@ -67,7 +67,7 @@ const songSummarySchema = z.object({
 });
 export type SongSummary = z.infer<typeof songSummarySchema>;
 
-/** `GET /songs`: every song that the caller takes part in, the last edited first. */
+/** `GET /songs`: the songs that the caller takes part in, the last edited first. */
 export const songListReplySchema = z.object({ songs: z.array(songSummarySchema) });
 
 /** `PUT /songs/:id/seen` */
