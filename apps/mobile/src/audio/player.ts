@@ -2,6 +2,7 @@ import { createActor, fromCallback } from 'xstate';
 import { createStore } from 'zustand/vanilla';
 
 import { createAudition } from './live/audition.ts';
+import type { Listening } from './live/heardSong.ts';
 import { createOverlay } from './live/overlay.ts';
 import { startRun } from './live/run.ts';
 import type { Speaker } from './live/speaker.ts';
@@ -23,7 +24,7 @@ const INITIAL_STATE: PlayerState = {
   failedId: null,
   heardStep: null,
   elapsedSeconds: 0,
-  aloneSamplerId: null,
+  trackAlone: null,
   triedSound: null,
 };
 
@@ -34,7 +35,13 @@ export function createPlayer(dependencies: PlayerDependencies): Player {
   const soundOver = createOverlay(speaker, samples);
 
   const run = fromCallback<MoveEvent, Playable>(({ input, sendBack, receive }) => {
-    const running = startRun(input, { ...dependencies, getListening: store.getState }, sendBack);
+    function getListening(): Listening {
+      const { trackAlone, triedSound } = store.getState();
+      const aloneSamplerId = trackAlone?.playableId === input.id ? trackAlone.samplerId : null;
+      return { aloneSamplerId, triedSound };
+    }
+
+    const running = startRun(input, { ...dependencies, getListening }, sendBack);
     receive(({ range }) => running.moveTo(range));
     return () => running.abandon();
   });
@@ -53,18 +60,18 @@ export function createPlayer(dependencies: PlayerDependencies): Player {
 
   function stop(): void {
     silence();
-    transport.send({ type: 'stop' });
+    transport.send({ type: 'STOP' });
   }
 
   return {
     store,
     stop,
-    moveTo: (range) => transport.send({ type: 'move', range }),
-    listenAlone: (aloneSamplerId) => store.setState({ aloneSamplerId }),
+    moveTo: (range) => transport.send({ type: 'MOVE', range }),
+    listenAlone: (trackAlone) => store.setState({ trackAlone }),
 
     play(playable) {
       silence();
-      transport.send({ type: 'play', playable });
+      transport.send({ type: 'PLAY', playable });
     },
 
     interrupt() {

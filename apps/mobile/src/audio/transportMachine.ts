@@ -6,18 +6,18 @@ import type { HeardStep, Playable, PlayerState } from './types.ts';
 type TransportContext = Pick<PlayerState, 'playable' | 'failedId' | 'heardStep' | 'elapsedSeconds'>;
 
 export interface MoveEvent {
-  type: 'move';
+  type: 'MOVE';
   range: PlayRange;
 }
 
 /** What the `run` actor tells of the playable that it was given. */
 export type RunEvent =
-  | { type: 'started' | 'ended' | 'failed' }
-  | { type: 'stepHeard'; heardStep: HeardStep }
-  | { type: 'secondHeard'; elapsedSeconds: number };
+  | { type: 'STARTED' | 'ENDED' | 'FAILED' }
+  | { type: 'STEP_HEARD'; heardStep: HeardStep }
+  | { type: 'SECOND_HEARD'; elapsedSeconds: number };
 
 type TransportEvent =
-  { type: 'play'; playable: Playable } | { type: 'stop' } | MoveEvent | RunEvent;
+  { type: 'PLAY'; playable: Playable } | { type: 'STOP' } | MoveEvent | RunEvent;
 
 const SILENT = { playable: null, heardStep: null, elapsedSeconds: 0 };
 
@@ -30,7 +30,7 @@ export const transportMachine = setup({
   initial: 'stopped',
 
   on: {
-    play: {
+    PLAY: {
       target: '.active',
       actions: assign(({ event }) => ({ ...SILENT, playable: event.playable, failedId: null })),
     },
@@ -44,19 +44,19 @@ export const transportMachine = setup({
         id: 'run',
         src: 'run',
         input: ({ event }) => {
-          assertEvent(event, 'play');
+          assertEvent(event, 'PLAY');
           return event.playable;
         },
       },
 
       on: {
-        stop: 'stopped',
-        ended: 'stopped',
-        failed: {
+        STOP: 'stopped',
+        ENDED: 'stopped',
+        FAILED: {
           target: 'stopped',
           actions: assign({ failedId: ({ context }) => context.playable?.id ?? null }),
         },
-        move: {
+        MOVE: {
           actions: [
             assign({ playable: ({ context, event }) => withRange(context.playable, event.range) }),
             sendTo('run', ({ event }) => event),
@@ -66,11 +66,11 @@ export const transportMachine = setup({
 
       initial: 'loading',
       states: {
-        loading: { on: { started: 'playing' } },
+        loading: { on: { STARTED: 'playing' } },
         playing: {
           on: {
-            stepHeard: { actions: assign({ heardStep: ({ event }) => event.heardStep }) },
-            secondHeard: {
+            STEP_HEARD: { actions: assign({ heardStep: ({ event }) => event.heardStep }) },
+            SECOND_HEARD: {
               actions: assign({ elapsedSeconds: ({ event }) => event.elapsedSeconds }),
             },
           },

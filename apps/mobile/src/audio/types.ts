@@ -45,6 +45,12 @@ interface TriedSound {
   sample: Sample;
 }
 
+/** A sampler heard by itself, on this phone only. A version or a remix may have the same ids. */
+interface TrackAlone {
+  playableId: string;
+  samplerId: string;
+}
+
 export interface PlayerState {
   status: PlayStatus;
   /** What is loading or playing. */
@@ -54,8 +60,7 @@ export interface PlayerState {
   heardStep: HeardStep | null;
   /** Whole seconds of a render that have played. */
   elapsedSeconds: number;
-  /** The sampler that is heard alone on this phone. */
-  aloneSamplerId: string | null;
+  trackAlone: TrackAlone | null;
   triedSound: TriedSound | null;
 }
 
@@ -73,6 +78,6 @@ export interface Player {
   audition: (song: Song, notes: readonly Note[]) => void;
   /** Sounds a sample once over whatever is playing, in place of the last one. Null just stops it. */
   soundOver: (sample: Sample | null) => void;
-  listenAlone: (samplerId: string | null) => void;
+  listenAlone: (track: TrackAlone | null) => void;
   trySound: (sound: TriedSound | null) => void;
 }

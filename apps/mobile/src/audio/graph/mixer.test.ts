@@ -1,5 +1,5 @@
 import { deleteSampler } from '@stepjam/core/song';
-import { BASS, KICK } from '@stepjam/core/test/songs';
+import { BASS, KICK, SONG_ID } from '@stepjam/core/test/songs';
 
 import { openBooth, record } from '../../../test/audio/booth.ts';
 import { between, difference, largestJump, peakOf } from '../../../test/audio/measure.ts';
@@ -80,12 +80,22 @@ describe('the mixer', () => {
     await booth.play(steadySong(bothTracks, instrument({ muted: true })));
 
     await booth.runUntil(0.2);
-    booth.player.listenAlone(BASS);
+    booth.player.listenAlone({ playableId: SONG_ID, samplerId: BASS });
     await booth.runUntil(0.4);
     booth.player.listenAlone(null);
     const { left } = await booth.finish();
 
     expect(levelsAt(left, 0.1, 0.3, 0.6)).toEqual([0.5, 0.2, 0.5]);
+  });
+
+  test('plays all of a saved version while the editor has a track alone', async () => {
+    const booth = await openBooth(0.2);
+    const song = steadySong(bothTracks);
+
+    booth.player.listenAlone({ playableId: SONG_ID, samplerId: BASS });
+    await booth.start({ id: 'version', kind: 'song', getSong: () => song, range: { pattern: 1 } });
+
+    expect(levelsAt((await booth.finish()).left, 0.1)).toEqual([0.7]);
   });
 });
 

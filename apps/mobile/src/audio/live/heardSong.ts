@@ -3,7 +3,9 @@ import type { Sampler, Song } from '@stepjam/core/song';
 import type { PlayerState } from '../types.ts';
 
 /** The choices that change what this phone hears, and nothing in the song. */
-export type Listening = Pick<PlayerState, 'aloneSamplerId' | 'triedSound'>;
+export interface Listening extends Pick<PlayerState, 'triedSound'> {
+  aloneSamplerId: string | null;
+}
 
 /**
  * Gives the song as this phone should hear it. Its samplers keep their identity until something

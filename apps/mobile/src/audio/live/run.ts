@@ -41,23 +41,23 @@ export function startRun(
   async function loadAndPlay(): Promise<void> {
     const loaded = await load();
     if (loading.signal.aborted) return;
-    if (!loaded) return report({ type: 'failed' });
+    if (!loaded) return report({ type: 'FAILED' });
 
     playback = loaded.start(loaded.context, {
-      onStep: (heardStep) => report({ type: 'stepHeard', heardStep }),
-      onSecond: (elapsedSeconds) => report({ type: 'secondHeard', elapsedSeconds }),
-      onEnd: () => report({ type: 'ended' }),
-      onFailure: () => report({ type: 'failed' }),
+      onStep: (heardStep) => report({ type: 'STEP_HEARD', heardStep }),
+      onSecond: (elapsedSeconds) => report({ type: 'SECOND_HEARD', elapsedSeconds }),
+      onEnd: () => report({ type: 'ENDED' }),
+      onFailure: () => report({ type: 'FAILED' }),
     });
     if (rangeChosenWhileLoading) playback.moveTo?.(rangeChosenWhileLoading);
 
     speaker.play(playback);
-    report({ type: 'started' });
+    report({ type: 'STARTED' });
   }
 
   loadAndPlay().catch((error: unknown) => {
     reportError(error);
-    report({ type: 'failed' });
+    report({ type: 'FAILED' });
   });
 
   return {

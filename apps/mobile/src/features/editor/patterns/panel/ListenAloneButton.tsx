@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePlayer } from '../../../../studio/usePlayer.ts';
 import { IconButton } from '../../../../ui/IconButton.tsx';
+import { useEditor } from '../../useEditor.ts';
 
 /**
  * Solos the selected track on this phone only. It follows the selection and ends when the button
@@ -12,14 +13,15 @@ import { IconButton } from '../../../../ui/IconButton.tsx';
 export function ListenAloneButton({ samplerId }: { samplerId: string }): ReactNode {
   const { t } = useTranslation('patterns');
   const player = usePlayer();
+  const playableId = useEditor().openSong.id;
   const [isOn, setIsOn] = useState(false);
 
   useEffect(() => {
     if (!isOn) return;
 
-    player.listenAlone(samplerId);
+    player.listenAlone({ playableId, samplerId });
     return () => player.listenAlone(null);
-  }, [player, samplerId, isOn]);
+  }, [player, playableId, samplerId, isOn]);
 
   return (
     <IconButton
