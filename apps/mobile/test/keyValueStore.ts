@@ -7,7 +7,7 @@ export function createKeyValueStore(): KeyValueStore {
   return {
     getItemSync: (key) => items.get(key) ?? null,
     setItemSync: (key, value) => void items.set(key, value),
-    removeItemSync: (key) => void items.delete(key),
+    removeItemsSync: (keys) => keys.forEach((key) => items.delete(key)),
     getAllKeysSync: () => [...items.keys()],
   };
 }

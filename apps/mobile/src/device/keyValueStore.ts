@@ -30,8 +30,10 @@ export function openKeyValueStore(): KeyValueStore {
       database.runSync('insert or replace into items values (?, ?)', key, value);
     },
 
-    removeItemSync(key) {
-      database.runSync('delete from items where key = ?', key);
+    removeItemsSync(keys) {
+      database.withTransactionSync(() => {
+        for (const key of keys) database.runSync('delete from items where key = ?', key);
+      });
     },
   };
 }

@@ -9,7 +9,7 @@ export interface Folder {
   names(): string[];
   read<Value>(name: string): Value | undefined;
   write(name: string, value: unknown): Result<void, 'storage_full'>;
-  remove(name: string): void;
+  remove(...names: string[]): void;
   clear(): void;
 }
 
@@ -17,7 +17,7 @@ export function createFolder(store: KeyValueStore, path: string): Folder {
   const prefix = `${path}/`;
 
   // SQLite needs room even to delete. What stays behind is sent or fetched again, to no effect.
-  const tryToRemove = Result.fromThrowable((key: string) => store.removeItemSync(key));
+  const tryToRemove = Result.fromThrowable((keys: string[]) => store.removeItemsSync(keys));
 
   function keys(): string[] {
     return store.getAllKeysSync().filter((key) => key.startsWith(prefix));
@@ -38,7 +38,7 @@ export function createFolder(store: KeyValueStore, path: string): Folder {
       () => 'storage_full' as const,
     ),
 
-    remove: (name) => void tryToRemove(prefix + name),
-    clear: () => keys().forEach((key) => tryToRemove(key)),
+    remove: (...names) => void tryToRemove(names.map((name) => prefix + name)),
+    clear: () => void tryToRemove(keys()),
   };
 }

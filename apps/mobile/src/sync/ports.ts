@@ -1,8 +1,8 @@
-/** Text kept on the phone. Each call is atomic, and a write throws when the phone is full. */
+/** Text kept on the phone. A write is atomic, waits for the disk, and throws when that is full. */
 export interface KeyValueStore {
   getItemSync(key: string): string | null;
   setItemSync(key: string, value: string): void;
-  removeItemSync(key: string): void;
+  removeItemsSync(keys: readonly string[]): void;
   getAllKeysSync(): string[];
 }
 

@@ -76,10 +76,8 @@ export function openOutbox(folder: Folder, createId: () => string): Outbox {
     removeThrough(lastSeq) {
       const removed = editsThrough(lastSeq);
 
-      for (const { seq } of removed) {
-        folder.remove(String(seq));
-        edits.delete(seq);
-      }
+      folder.remove(...removed.map(({ seq }) => String(seq)));
+      for (const { seq } of removed) edits.delete(seq);
       return removed;
     },
   };

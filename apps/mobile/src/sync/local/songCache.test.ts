@@ -35,12 +35,22 @@ it('reads the edits after the snapshot only as far as none is missing', () => {
   const cache = createCache();
   cache.write(snapshotOf('song'));
 
-  for (const version of [1, 2, 4]) cache.append('song', editAt(version));
+  for (const version of [1, 2, 4]) cache.append('song', [editAt(version)]);
 
   expect(cache.read('song')).toEqual({
     snapshot: snapshotOf('song'),
     edits: [editAt(1), editAt(2)],
   });
+});
+
+it('reads on past edits that arrived together', () => {
+  const cache = createCache();
+  cache.write(snapshotOf('song'));
+
+  cache.append('song', [1, 2].map(editAt));
+  cache.append('song', [editAt(3)]);
+
+  expect(cache.read('song')?.edits).toEqual([1, 2, 3].map(editAt));
 });
 
 it('makes room by dropping the song that was opened longest ago', () => {

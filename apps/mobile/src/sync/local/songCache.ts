@@ -24,7 +24,8 @@ export interface SongCache {
   write(snapshot: Snapshot): Result<void, 'storage_full'>;
   /** Makes the song the last to leave when room is needed. */
   markRecent(songId: string): void;
-  append(songId: string, edit: LoggedEdit): void;
+  /** Edits that arrived together are one value, under the version of the first. */
+  append(songId: string, edits: readonly LoggedEdit[]): void;
   remove(songId: string): void;
 }
 
@@ -50,16 +51,19 @@ export function createSongCache(folder: Folder): SongCache {
     const edits: LoggedEdit[] = [];
 
     for (;;) {
-      const edit = stored.read<LoggedEdit>(String(version + edits.length + 1));
-      if (!edit) return edits;
-      edits.push(edit);
+      const next = stored.read<LoggedEdit[]>(String(version + edits.length + 1));
+      if (!next) return edits;
+      edits.push(...next);
     }
   }
 
   return {
     markRecent,
     remove,
-    append: (songId, edit) => void editsOf(songId).write(String(edit.version), edit),
+
+    append(songId, edits) {
+      if (edits[0]) editsOf(songId).write(String(edits[0].version), edits);
+    },
 
     read(songId) {
       const stored = folder.folder(songId).read<StoredSnapshot>('snapshot');

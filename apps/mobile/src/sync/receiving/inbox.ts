@@ -98,9 +98,7 @@ export function createInbox(local: LocalSong, dependencies: InboxDependencies): 
       for (const edit of received) early.set(edit.version, edit);
 
       const edits = takeEditsInTurn();
-      return advance(edits, lastSeq).map(() =>
-        edits.forEach((edit) => cache.append(local.id, edit)),
-      );
+      return advance(edits, lastSeq).map(() => cache.append(local.id, edits));
     },
   };
 }

@@ -1,6 +1,6 @@
 import { createNote, deleteNote, deleteSampler, updateSong } from '@stepjam/core/song';
 import { KICK, kickAt } from '@stepjam/core/test/songs';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { startJam } from '../../../test/sync/jam.ts';
 import { startPhone } from '../../../test/sync/phone.ts';
@@ -58,6 +58,18 @@ describe('edits made offline', () => {
       song: { settings: { title: 'Take 1000' } },
     });
     expect(phoneB.notices).toEqual([]);
+  });
+
+  it('leave the outbox in one write to the disk', async () => {
+    const { b, phoneB, settled } = await startJam(stack().url);
+    phoneB.goOffline();
+    for (let step = 0; step < 100; step++) b.edit([createNote(kickAt(step))]);
+    const remove = vi.spyOn(phoneB.storage, 'removeItemsSync');
+
+    phoneB.goOnline();
+    await settled();
+
+    expect(remove).toHaveBeenCalledTimes(1);
   });
 
   it('are dropped with a notice when their track was deleted', async () => {

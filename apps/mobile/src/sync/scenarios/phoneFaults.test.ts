@@ -33,7 +33,7 @@ function stepByStep({ fetch, openSocket, keyValueStore }: Ports, onStep: () => v
     keyValueStore: {
       ...keyValueStore,
       setItemSync: stepThen((key, value) => keyValueStore.setItemSync(key, value)),
-      removeItemSync: stepThen((key) => keyValueStore.removeItemSync(key)),
+      removeItemsSync: stepThen((keys) => keyValueStore.removeItemsSync(keys)),
     },
   };
 }

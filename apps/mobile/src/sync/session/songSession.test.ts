@@ -66,6 +66,19 @@ describe('an open song', () => {
     expect(phone.storage.getAllKeysSync()).toEqual([]);
   });
 
+  it('stores all that it has missed in one write to the disk', async () => {
+    const { a, phoneB, settled } = await startJam(stack().url);
+    phoneB.goOffline();
+    for (let step = 0; step < 100; step++) a.edit([createNote(kickAt(step))]);
+    await until(a, ({ pendingCount }) => pendingCount === 0);
+    const write = vi.spyOn(phoneB.storage, 'setItemSync');
+
+    phoneB.goOnline();
+    await settled();
+
+    expect(write).toHaveBeenCalledTimes(1);
+  });
+
   it('is not stored again if it is closed unchanged', async () => {
     const { b, phoneB, songId } = await startJam(stack().url);
     const write = vi.spyOn(phoneB.storage, 'setItemSync');
