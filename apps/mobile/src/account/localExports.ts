@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ExportFiles } from '../services/exportFiles.ts';
 import type { Folder } from '../sync/folder.ts';
 
-export const MAX_LOCAL_EXPORTS = 5;
+const MAX_LOCAL_EXPORTS = 5;
 
 /** A whole OGG on this phone. */
 export interface LocalExport {

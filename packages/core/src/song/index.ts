@@ -9,7 +9,6 @@ export * from './limits.ts';
 export * from './makeChange.ts';
 export * from './noteFields.ts';
 export * from './openingMeasure.ts';
-export { fieldsOfSlot } from './rules/slots.ts';
 export * from './schemas.ts';
 export * from './song.ts';
 export * from './touchedTracks.ts';

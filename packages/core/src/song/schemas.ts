@@ -61,7 +61,7 @@ export const settingsSchema = z.object({
 });
 
 export const patternFieldsSchema = z.object({ lengthMeasures: z.literal(PATTERN_LENGTHS) });
-export const patternSchema = patternFieldsSchema.extend({ index: patternNumberSchema });
+const patternSchema = patternFieldsSchema.extend({ index: patternNumberSchema });
 
 /** The envelope and filters: a sampler has them all, and a note may override any. */
 export const toneSchema = z.object({
@@ -129,7 +129,7 @@ export const slotFieldsSchema = z.object({
     .max(MAX_POSITION_LENGTH)
     .regex(/^[0-9A-Za-z]+$/),
 });
-export const slotSchema = slotFieldsSchema.extend({
+const slotSchema = slotFieldsSchema.extend({
   id: idSchema,
   /** Sorted. In a change, each is a field of its own: see `muteField`. */
   mutedSamplerIds: z.array(idSchema),

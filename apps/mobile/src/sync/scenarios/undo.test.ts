@@ -16,16 +16,27 @@ import { until } from '../../../test/sync/waiting.ts';
 const stack = stackForFile();
 
 describe('undo', () => {
-  it('takes back one gesture, and redo makes it again', async () => {
-    const { a, b, settled } = await startJam(stack().url);
-    a.edit([createNote(kickAt(0))]);
-    a.edit([createNote(kickAt(4)), createNote(kickAt(8))]);
+  async function undoSecondGesture() {
+    const jam = await startJam(stack().url);
+    jam.a.edit([createNote(kickAt(0))]);
+    jam.a.edit([createNote(kickAt(4)), createNote(kickAt(8))]);
 
-    a.undo();
-    await settled();
+    jam.a.undo();
+    await jam.settled();
+    return jam;
+  }
+
+  it('takes back one gesture', async () => {
+    const { b } = await undoSecondGesture();
+
     expect(kickSteps(b)).toEqual([0]);
+  });
+
+  it('is itself taken back by a redo', async () => {
+    const { a, b, settled } = await undoSecondGesture();
 
     a.redo();
+
     await settled();
     expect(kickSteps(b)).toEqual([0, 4, 8]);
   });

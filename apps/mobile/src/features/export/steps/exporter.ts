@@ -4,7 +4,6 @@ import { err, type Result } from 'neverthrow';
 
 import type { LocalExport } from '../../../account/localExports.ts';
 import { setExportStatus } from '../../../api/exports.ts';
-import { upload } from '../../../api/upload.ts';
 import { participantsQuery } from '../../../studio/participantsQuery.ts';
 import { type ExportFailure, isFileLost, toExportFailure } from '../failure.ts';
 import { createExportCache } from '../list/exportCache.ts';
