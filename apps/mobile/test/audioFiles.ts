@@ -23,6 +23,7 @@ export function createAudioFiles(fetch: typeof globalThis.fetch): AudioFiles {
 
     read: readLocalFile,
     remove: (uri) => URL.revokeObjectURL(uri),
+    clear: () => urisByName.forEach((uri) => URL.revokeObjectURL(uri)),
   };
 }
 

@@ -11,4 +11,6 @@ export const audioFiles: AudioFiles = {
 
   read: async (uri) => (await fetch(uri)).arrayBuffer(),
   remove: (uri) => URL.revokeObjectURL(uri),
+  // A page has no way to empty that cache.
+  clear() {},
 };

@@ -19,7 +19,7 @@ export interface Account extends AccountAudio {
   localExports: LocalExports;
   /** Runs until the returned function is called. */
   start(): () => void;
-  /** Removes the account's lists, songs, exports and unsent edits from this phone. */
+  /** Removes the account's lists, songs, sounds, exports and unsent edits from this phone. */
   erase(): void;
 }
 
@@ -67,6 +67,7 @@ export function createAccount(
       sync.erase();
       queries.erase();
       localExports.erase();
+      services.audioFiles.clear();
     },
   };
 }

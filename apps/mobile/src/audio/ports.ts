@@ -48,6 +48,7 @@ export interface AudioFiles {
   obtain(download: Download): Promise<string>;
   read(uri: string): Promise<ArrayBuffer>;
   remove(uri: string): void;
+  clear(): void;
 }
 
 /** What sound needs from the phone. */

@@ -29,6 +29,11 @@ export const audioFiles: AudioFiles = {
 
   read: (uri) => new File(uri).arrayBuffer(),
   remove,
+
+  clear() {
+    const folder = new Directory(Paths.cache, FOLDER_NAME);
+    if (folder.exists) folder.delete();
+  },
 };
 
 function makeRoom(folder: Directory, extension: string): void {

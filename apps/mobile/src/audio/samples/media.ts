@@ -10,7 +10,7 @@ export interface Media extends Pick<AudioFiles, 'read' | 'remove'> {
 }
 
 interface MediaDependencies {
-  files: AudioFiles;
+  files: Omit<AudioFiles, 'clear'>;
   serverUrl: string;
   token: string;
 }

@@ -12,7 +12,6 @@ export type Filter = (typeof FILTERS)[number];
 /** The pages that have been fetched so far. They refresh whenever the tab comes back into view. */
 export function useEntries(filter: Filter, typed: string): SearchResults<CommunityEntry> {
   const { http } = useAccount();
-
   const kind = filter === 'all' ? undefined : filter;
 
   const results = usePagedSearch({

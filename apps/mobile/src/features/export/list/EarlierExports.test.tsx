@@ -104,3 +104,15 @@ test('signing out takes the files off the phone', async () => {
 
   await waitFor(() => expect(phone.exportFiles.names()).toEqual([]));
 });
+
+test('signing out takes downloaded audio off the phone too', async () => {
+  const { phone } = await openAsFriend();
+  await tap(MENU);
+  const { uri } = await shareFile(phone);
+  phone.restart();
+
+  await tap('Account');
+  await tap('Sign out');
+
+  await expect(phone.audioFiles.read(uri)).rejects.toThrow();
+});

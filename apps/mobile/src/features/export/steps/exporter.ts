@@ -18,7 +18,6 @@ import { uploadFile } from './uploadFile.ts';
 export interface Exporter {
   isOffline(): boolean;
   keepAwake(): () => void;
-
   /** Null if the server did not take it. The song is rendered all the same. */
   queue(signal: AbortSignal): Promise<string | null>;
   render(exportId: string | null, progress: Progress): Promise<Result<LocalExport, ExportFailure>>;
