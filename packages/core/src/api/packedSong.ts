@@ -13,7 +13,7 @@ const packedNoteSchema = z.tuple([
 ]);
 type PackedNote = z.infer<typeof packedNoteSchema>;
 
-const packedTrackSchema = noteSchema
+export const packedTrackSchema = noteSchema
   .pick({ pattern: true, samplerId: true })
   .extend({ notes: z.array(packedNoteSchema) });
 export type PackedTrack = z.infer<typeof packedTrackSchema>;
@@ -25,6 +25,14 @@ export const packedSongSchema = songReplySchema
 export type PackedSong = z.infer<typeof packedSongSchema>;
 
 export function packSong({ notes, ...song }: SongReply): PackedSong {
+  return { ...song, tracks: packNotes(notes) };
+}
+
+export function unpackSong({ tracks, ...song }: PackedSong): SongReply {
+  return { ...song, notes: unpackNotes(tracks) };
+}
+
+export function packNotes(notes: readonly Note[]): PackedTrack[] {
   const tracks: PackedTrack[] = [];
   let track: PackedTrack | undefined;
 
@@ -36,12 +44,11 @@ export function packSong({ notes, ...song }: SongReply): PackedSong {
     track.notes.push(packNote(note));
   }
 
-  return { ...song, tracks };
+  return tracks;
 }
 
-export function unpackSong({ tracks, ...song }: PackedSong): SongReply {
-  const notes = tracks.flatMap((track) => track.notes.map((note) => unpackNote(track, note)));
-  return { ...song, notes };
+export function unpackNotes(tracks: readonly PackedTrack[]): Note[] {
+  return tracks.flatMap((track) => track.notes.map((note) => unpackNote(track, note)));
 }
 
 function packNote(note: Note): PackedNote {

@@ -38,14 +38,20 @@ export function orderedNotes(track: Track): Note[] {
   return [...track.values()].sort((a, b) => a.step - b.step || a.pitch - b.pitch);
 }
 
-export function groupIntoTracks(notes: readonly Note[]): Map<string, Track> {
+function groupIntoTracks(notes: readonly Note[]): Map<string, Track> {
   const tracks = new Map<string, Map<number, Note>>();
+  let track = new Map<number, Note>();
+  let previous: Note | undefined;
 
   for (const note of notes) {
-    const key = trackKey(note);
-    const track = tracks.get(key);
-    if (track) track.set(cellKey(note), note);
-    else tracks.set(key, new Map([[cellKey(note), note]]));
+    // Notes mostly come track by track, and making a key for each would be most of the work.
+    if (note.pattern !== previous?.pattern || note.samplerId !== previous.samplerId) {
+      const key = trackKey(note);
+      track = tracks.get(key) ?? new Map<number, Note>();
+      tracks.set(key, track);
+    }
+    track.set(cellKey(note), note);
+    previous = note;
   }
 
   return tracks;

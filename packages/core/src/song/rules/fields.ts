@@ -1,4 +1,4 @@
-import type { Change, ChangeOutcome, ChangeTarget, Fields } from '../change.ts';
+import type { AppliedChange, Change, ChangeOutcome, ChangeTarget, Fields } from '../change.ts';
 import type { Draft } from './draft.ts';
 
 interface Update<F extends Fields> {
@@ -34,7 +34,7 @@ export function updateFields<F extends Fields>(draft: Draft, update: Update<F>):
 
   if (Object.keys(fields).length > 0) {
     update.write(changed);
-    draft.applied.push({ ...update.target, op: 'update', fields, previous });
+    record(draft, update.target, { op: 'update', fields, previous });
   }
   return outcome;
 }
@@ -45,9 +45,17 @@ export function isAsExpected(current: Fields, expect: Change['expect']): boolean
 }
 
 export function recordCreate(draft: Draft, target: ChangeTarget, fields: Fields): void {
-  draft.applied.push({ ...target, op: 'create', fields, previous: {} });
+  record(draft, target, { op: 'create', fields, previous: {} });
 }
 
 export function recordDelete(draft: Draft, target: ChangeTarget, previous: Fields): void {
-  draft.applied.push({ ...target, op: 'delete', fields: {}, previous });
+  record(draft, target, { op: 'delete', fields: {}, previous });
+}
+
+function record(
+  draft: Draft,
+  { entity, entityId }: ChangeTarget,
+  { op, fields, previous }: Omit<AppliedChange, keyof ChangeTarget>,
+): void {
+  draft.applied.push({ entity, entityId, op, fields, previous });
 }

@@ -37,7 +37,7 @@ export function applyNoteChange(draft: Draft, change: Change): ChangeOutcome {
         wanted,
         expect: change.expect,
         write: (changed) =>
-          draft.setNote(place, { ...place, ...fieldsOfNote({ ...note, ...changed }) }),
+          draft.setNote(place, toNote(place, fieldsOfNote({ ...note, ...changed }))),
       });
 
     case 'delete':
@@ -61,9 +61,15 @@ function addNote(draft: Draft, place: NotePlace, wanted: NoteFields): ChangeOutc
 
   ensurePattern(draft, place.pattern);
   const fields = fieldsOfNote({ ...DEFAULT_NOTE, ...wanted });
-  draft.setNote(place, { ...place, ...fields });
+  draft.setNote(place, toNote(place, fields));
   recordCreate(draft, targetOf(place), fields);
   return 'done';
+}
+
+/** Spreading the place too would give each note a hidden class of its own in V8, and slow every read. */
+function toNote(place: NotePlace, fields: Omit<Note, keyof NotePlace>): Note {
+  const { pattern, samplerId, step, pitch } = place;
+  return { pattern, samplerId, step, pitch, ...fields };
 }
 
 function targetOf(place: NotePlace): ChangeTarget {
