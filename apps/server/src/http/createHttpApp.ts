@@ -8,21 +8,20 @@ import {
   type RawRequestDefaultExpression,
   type RawServerDefault,
 } from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import type { Logger } from '../monitoring/logger.ts';
 import { allowEmptyBodies } from './allowEmptyBodies.ts';
 import { ApiError } from './ApiError.ts';
 import { logRequest } from './logRequest.ts';
 import { refuseConnection } from './refuseConnection.ts';
+import { compileSerializer, compileValidator } from './schemaCompilers.ts';
 import { sendError } from './sendError.ts';
 
 /** Long enough for the largest request on a slow link, and an end to one that never finishes. */
 const REQUEST_TIMEOUT_MS = 120_000;
+/** On a large song, the default of 6 takes three times as long to save a tenth of the bytes. */
+const GZIP_LEVEL = 4;
 
 /** Fastify, with requests and replies typed by their zod schemas. */
 export type App = FastifyInstance<
@@ -53,10 +52,10 @@ export async function createHttpApp(logger: Logger, trustedProxies: string[]): P
   });
   app.addHook('onResponse', logRequest);
 
-  allowEmptyBodies(app);
+  app.addHook('onRequest', allowEmptyBodies);
   app.removeContentTypeParser('text/plain');
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new ApiError(404, 'not_found', 'There is no such route.');
@@ -68,7 +67,10 @@ export async function createHttpApp(logger: Logger, trustedProxies: string[]): P
     // HSTS already keeps an https site on https, and a local server has nothing to upgrade to.
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   });
-  await app.register(fastifyCompress, { globalDecompression: false });
+  await app.register(fastifyCompress, {
+    globalDecompression: false,
+    zlibOptions: { level: GZIP_LEVEL },
+  });
 
   return app;
 }

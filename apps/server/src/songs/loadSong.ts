@@ -14,7 +14,7 @@ import { sql } from 'kysely';
 import type { Tx } from '../db/database.ts';
 
 interface TrackRow extends TrackPlace {
-  notes: [number, number, number, number, number, number, Partial<Tone> | null][];
+  notes: [number, number, number, number, number, number, Partial<Tone>?][];
 }
 
 /** Takes several queries, so the transaction must hold the song's lock or read one snapshot. */
@@ -33,12 +33,15 @@ export async function loadSong(tx: Tx, songId: string): Promise<Song> {
   return { ...fromContent(songId, withoutNotes), tracks: await loadTracks(tx, songId) };
 }
 
-/** One row a track: the driver takes far longer over a row than over a few numbers of JSON. */
+/**
+ * One row a track: the driver takes far longer over a row than over a few numbers of JSON. That is
+ * joined as text, in about half the time of `json_agg` over `json_build_array`.
+ */
 async function loadTracks(tx: Tx, songId: string): Promise<Map<string, Track>> {
+  const note = sql`concat_ws(',', step, pitch, length_steps, velocity, pitch_offset, roll, overrides)`;
+
   const { rows } = await sql<TrackRow>`
-    select pattern, sampler_id, json_agg(
-      json_build_array(step, pitch, length_steps, velocity, pitch_offset, roll, overrides)
-    ) as notes
+    select pattern, sampler_id, ('[[' || string_agg(${note}, '],[') || ']]')::json as notes
     from notes
     where song_id = ${songId}
     group by sampler_id, pattern

@@ -23,6 +23,7 @@ export async function storePlan(tx: Tx, plan: Plan): Promise<boolean> {
 /** `storePlan` for any number of songs and people, in order, with one round trip and one commit. */
 export async function storePlans(pool: Pool, plans: Plan[]): Promise<boolean[]> {
   const { rows } = await pool.query<Outcome>({
+    name: 'store-plans',
     text: 'select store_write(write) as stored from jsonb_array_elements($1) as write',
     values: [JSON.stringify(plans.map(toArgument))],
   });
