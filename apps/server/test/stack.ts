@@ -7,7 +7,7 @@ import { createSurroundings, type Variables } from './surroundings.ts';
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const POLL_EVERY_MS = 100;
 
-export interface ServerProcess {
+interface ServerProcess {
   url: string;
   pid: number | undefined;
   /** Resolves with the exit code, which is null if the signal killed the process outright. */

@@ -50,7 +50,7 @@ const it: typeof en = {
     },
     confirm: {
       title: 'Eliminare l’account per sempre?',
-      body: 'Spariranno gli accessi, le esportazioni, i campioni caricati e i brani solo tuoi. Un brano fatto con altri passa a chi vi partecipa da più tempo. I campioni condivisi usati in un brano restano, senza il tuo nome.',
+      body: 'Spariranno gli accessi, i mix, i campioni caricati e i brani solo tuoi. Un brano fatto con altri passa a chi vi partecipa da più tempo. I campioni condivisi usati in un brano restano, senza il tuo nome.',
     },
     expired: {
       title: 'Questo link non è più valido',
