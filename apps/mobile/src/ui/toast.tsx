@@ -45,7 +45,11 @@ export function ToastHost(): ReactNode {
       position="top-center"
       offset={insets.top + size.header}
       ToasterOverlayWrapper={Platform.OS === 'ios' ? AboveModals : undefined}
-      toastOptions={{ style: styles.toast, titleStyle: styles.title }}
+      toastOptions={{
+        toastContainerStyle: styles.column,
+        style: styles.toast,
+        titleStyle: styles.title,
+      }}
     />
   );
 }
@@ -60,6 +64,7 @@ function AboveModals({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  column: { maxWidth: size.column, alignSelf: 'center' },
   toast: {
     padding: space.md,
     borderRadius: radius.lg,

@@ -6,10 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useOpenSong } from '../../studio/useOpenSong.ts';
 import { Button } from '../../ui/Button.tsx';
+import { Footer } from '../../ui/Footer.tsx';
 import { Header } from '../../ui/Header.tsx';
 import { useLeavePrompt } from '../../ui/prompts/useLeavePrompt.ts';
 import { Screen } from '../../ui/Screen.tsx';
-import { colors, space } from '../../ui/theme.ts';
+import { space } from '../../ui/theme.ts';
 import { EarlierExports } from './list/EarlierExports.tsx';
 import { NewExport } from './list/NewExport.tsx';
 import { useEntries } from './list/useEntries.ts';
@@ -69,19 +70,13 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
           )}
         </View>
       </EarlierExports>
-      <View style={styles.footer}>
+      <Footer>
         <NextStep openSong={openSong} state={state} send={send} entry={current} />
-      </View>
+      </Footer>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   cards: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
-  footer: {
-    gap: space.md,
-    padding: space.lg,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: colors.line,
-  },
 });

@@ -7,6 +7,7 @@ export const exportText = {
   retryUpload: 'Retry upload',
   openArranger: 'Open the arranger',
   participantsOnly: 'Only the people in a song can export it. Remix it to make it your own.',
+  remix: 'Remix',
   stages: { queueing: 'Getting ready…', rendering: 'Rendering…', uploading: 'Uploading…' },
   mix: {
     muted_one: '{{names}} is muted, so it is left out.',

@@ -9,6 +9,7 @@ export const exportText: typeof en = {
   retryUpload: 'Riprova a caricare',
   openArranger: 'Apri l’arranger',
   participantsOnly: 'Solo chi partecipa a un brano può esportarlo. Fanne un remix tutto tuo.',
+  remix: 'Remix',
   stages: { queueing: 'Preparazione…', rendering: 'Rendering…', uploading: 'Caricamento…' },
   mix: {
     muted_one: 'La traccia {{names}} è silenziata e resta fuori.',

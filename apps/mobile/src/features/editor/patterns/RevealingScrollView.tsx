@@ -15,9 +15,10 @@ interface Props extends ScrollViewProps {
 export function RevealingScrollView({ revealedIndex, itemCount, ...props }: Props): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const offset = useRef(0);
+  const hasOpened = useRef(false);
   const [viewLength, setViewLength] = useState(0);
   const [contentLength, setContentLength] = useState(0);
-  const animated = !useReducedMotion();
+  const mayAnimate = !useReducedMotion();
 
   const axis = props.horizontal ? 'x' : 'y';
   const side = props.horizontal ? 'width' : 'height';
@@ -32,8 +33,10 @@ export function RevealingScrollView({ revealedIndex, itemCount, ...props }: Prop
     });
     const reachable = clamp(nearest, { min: 0, max: contentLength - viewLength });
 
-    scroller.current?.scrollTo({ [axis]: reachable, animated });
-  }, [revealedIndex, itemCount, viewLength, contentLength, axis, animated]);
+    // It opens on its item, and slides only to later ones.
+    scroller.current?.scrollTo({ [axis]: reachable, animated: mayAnimate && hasOpened.current });
+    hasOpened.current = true;
+  }, [revealedIndex, itemCount, viewLength, contentLength, axis, mayAnimate]);
 
   return (
     <ScrollView
