@@ -32,6 +32,8 @@ interface HttpRequest {
   json?: unknown;
   bytes?: Uint8Array<ArrayBuffer>;
   timeoutMs?: number;
+  /** Ends the request early, as its time-out would. */
+  signal?: AbortSignal;
 }
 
 interface HttpReply {
@@ -60,7 +62,9 @@ interface HttpDependencies {
 export function createHttp({ fetch, serverUrl, token, onSignedOut }: HttpDependencies): Http {
   async function exchange(request: HttpRequest): Promise<Result<HttpReply, ApiFailure>> {
     const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), request.timeoutMs ?? TIMEOUT_MS);
+    const giveUp = (): void => timeout.abort();
+    const timer = setTimeout(giveUp, request.timeoutMs ?? TIMEOUT_MS);
+    request.signal?.addEventListener('abort', giveUp);
 
     try {
       const response = await fetch(serverUrl + request.path + toQueryString(request.query), {
@@ -78,6 +82,7 @@ export function createHttp({ fetch, serverUrl, token, onSignedOut }: HttpDepende
       return err(timeout.signal.aborted ? TIMEOUT : UNREACHABLE);
     } finally {
       clearTimeout(timer);
+      request.signal?.removeEventListener('abort', giveUp);
     }
   }
 

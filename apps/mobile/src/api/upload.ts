@@ -32,7 +32,7 @@ interface UploadRequest<Reply> {
   replySchema: ZodType<Reply>;
   /** The share of the file that the server holds, from 0 to 1. */
   onProgress(fraction: number): void;
-  /** Stops the upload before its next chunk. */
+  /** Stops the upload, without waiting for a chunk that is on its way. */
   signal?: AbortSignal;
 }
 
@@ -94,7 +94,7 @@ function receivedBytes(http: Http, path: string): Promise<number> {
 
 function sendChunk<Reply>(
   http: Http,
-  { path, file, replySchema }: UploadRequest<Reply>,
+  { path, file, replySchema, signal }: UploadRequest<Reply>,
   offset: number,
 ): ResultAsync<{ offset: number } | { reply: Reply }, UploadFailure> {
   const length = Math.min(CHUNK_BYTES, file.sizeBytes - offset);
@@ -108,7 +108,12 @@ function sendChunk<Reply>(
     () => UNREADABLE,
   );
 
-  return readChunk().andThen((bytes) =>
-    http.call({ method: 'PUT', path, headers, bytes, timeoutMs: CHUNK_TIMEOUT_MS }, answerSchema),
-  );
+  return readChunk()
+    .andThen((bytes) =>
+      http.call(
+        { method: 'PUT', path, headers, bytes, timeoutMs: CHUNK_TIMEOUT_MS, signal },
+        answerSchema,
+      ),
+    )
+    .mapErr((failure) => (signal?.aborted ? CANCELLED : failure));
 }

@@ -1,10 +1,11 @@
 import { plainWav, samplerChunk, toneFormat } from '@stepjam/core/test/wavParts';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { tap, type } from '../../../test/actions.ts';
 import { createPerson } from '../../../test/person.ts';
 import { SHORT_WAV, uploadsOf } from '../../../test/samples.ts';
 import { pickForUpload } from '../../../test/uploadScreen.ts';
+import type { Fetch } from '../../api/http.ts';
 
 test('an uploaded sample appears in Mine, and is counted', async () => {
   await pickForUpload(await createPerson('Uploader'), 'Garage_Kick.WAV', SHORT_WAV);
@@ -48,4 +49,21 @@ test('an upload that could not start keeps what was typed for the next try', asy
   await tap('Upload sample');
 
   expect(await screen.findByText('Doorbell is ready to use')).toBeOnTheScreen();
+});
+
+test('Pause does not wait for a chunk that has stalled', async () => {
+  const stall = jest.fn<ReturnType<Fetch>, Parameters<Fetch>>(
+    (_url, { signal }) =>
+      new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+  );
+  await pickForUpload(await createPerson('Uploader'), 'Tone.wav', SHORT_WAV, {
+    fetch: (url, options) => (options.method === 'PUT' ? stall : fetch)(url, options),
+  });
+  await tap('Upload sample');
+  await waitFor(() => expect(stall).toHaveBeenCalled());
+
+  await tap('Pause');
+
+  await screen.findByRole('button', { name: 'Upload sample', busy: false });
+  expect(screen.queryByTestId('upload-failure')).not.toBeOnTheScreen();
 });
