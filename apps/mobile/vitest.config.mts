@@ -7,7 +7,10 @@ export default defineConfig({
     // The audio tests also run under Jest, on the phone's engine, so they import no runner.
     globals: true,
     setupFiles: ['test/audio/setup.ts'],
+    // The fault tests mostly wait for real time-outs, so even two cores have room for three files.
+    maxWorkers: 3,
     testTimeout: 120_000,
-    hookTimeout: 180_000,
+    // The first run on a machine also builds the sound library.
+    hookTimeout: 300_000,
   },
 });
