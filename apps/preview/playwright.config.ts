@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
-const PREVIEW_PORT = 8082;
+/** Not the port of `npm run dev`, whose preview reloads whenever a file is saved. */
+const PREVIEW_PORT = 8083;
 const START_TIMEOUT_MS = 10 * 60_000;
 
 export default defineConfig({
@@ -31,7 +32,6 @@ export default defineConfig({
       name: 'preview',
       command: `npm run build && npx expo serve --port ${PREVIEW_PORT}`,
       port: PREVIEW_PORT,
-      reuseExistingServer: true,
       timeout: START_TIMEOUT_MS,
     },
   ],
