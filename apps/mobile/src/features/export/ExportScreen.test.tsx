@@ -51,15 +51,30 @@ describe('before an export', () => {
 
     expect(await screen.findByText(/^One track has no sound/)).toBeOnTheScreen();
   });
+});
 
-  test('someone who only looks at a public song is told that they cannot export it', async () => {
+describe('someone who only looks at a public song', () => {
+  async function openExportAsStranger() {
     const { songId } = await openArrangedBeat();
     screen.unmount();
 
     launchApp({ signedInAs: await createPerson('Stranger'), link: songLink(songId) });
     await openExport();
+  }
+
+  test('is told that they cannot export it', async () => {
+    await openExportAsStranger();
 
     expect(await screen.findByText(/^Only the people in a song/)).toBeOnTheScreen();
+  });
+
+  test('can remix it instead', async () => {
+    await openExportAsStranger();
+    await screen.findByText(/^Only the people in a song/);
+
+    await tap('Remix');
+
+    expect(await screen.findByText('This is your private remix')).toBeOnTheScreen();
   });
 });
 
