@@ -44,8 +44,6 @@ export const size = {
   header: 48,
   icon: 22,
   smallIcon: 16,
-  /** The column of names beside a stack of sliders. */
-  sliderName: 88,
   /** Lists, forms and sheets stop growing here, on a tablet. */
   column: 640,
 } as const;

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../Text.tsx';
-import { colors, COMPACT_FONT_SCALE, size } from '../theme.ts';
-import { useCompactFontScale } from '../useCompactFontScale.ts';
+import { colors, COMPACT_FONT_SCALE } from '../theme.ts';
 import { Slider, type SliderProps } from './Slider.tsx';
+import { useSliderNameWidth } from './useSliderNameWidth.ts';
 
 interface Props extends SliderProps {
   /** A shorter name to show, where the screen already says whose control this is. */
@@ -15,7 +15,7 @@ interface Props extends SliderProps {
 
 /** A slider between its name and its value. */
 export function SliderRow({ title, inherited = false, color, ...slider }: Props): ReactNode {
-  const nameWidth = size.sliderName * useCompactFontScale();
+  const nameWidth = useSliderNameWidth();
 
   return (
     <View style={styles.row}>

@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSong } from '../../../studio/useSong.ts';
 import { Slider } from '../../../ui/slider/Slider.tsx';
+import { useSliderNameWidth } from '../../../ui/slider/useSliderNameWidth.ts';
 import { Text } from '../../../ui/Text.tsx';
 import { colors, COMPACT_FONT_SCALE, size, space, trackColor } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/Touchable.tsx';
-import { useCompactFontScale } from '../../../ui/useCompactFontScale.ts';
 import { FieldRow } from '../controls/FieldRow.tsx';
 import { type Field, useFieldSlider } from '../controls/useFieldSlider.ts';
 import { useEditor } from '../useEditor.ts';
@@ -33,7 +33,7 @@ export const ChannelStrip = memo(function ChannelStrip({
   const { openSong, select } = useEditor();
   const isHeard = useSong(openSong, (song) => isAudible(song, sampler));
   const color = isHeard ? trackColor(sampler) : colors.faint;
-  const nameWidth = size.sliderName * useCompactFontScale() - space.xs;
+  const nameWidth = useSliderNameWidth() - space.xs;
 
   function fieldOf(field: 'volume' | (typeof OPEN_FIELDS)[number]): Field {
     return {

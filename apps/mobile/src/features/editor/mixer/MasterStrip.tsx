@@ -7,9 +7,9 @@ import { useSong } from '../../../studio/useSong.ts';
 import { Button } from '../../../ui/Button.tsx';
 import { Sheet } from '../../../ui/Sheet.tsx';
 import { Slider } from '../../../ui/slider/Slider.tsx';
+import { useSliderNameWidth } from '../../../ui/slider/useSliderNameWidth.ts';
 import { Text } from '../../../ui/Text.tsx';
 import { colors, COMPACT_FONT_SCALE, radius, size, space } from '../../../ui/theme.ts';
-import { useCompactFontScale } from '../../../ui/useCompactFontScale.ts';
 import { FieldRow } from '../controls/FieldRow.tsx';
 import { type Field, useFieldSlider } from '../controls/useFieldSlider.ts';
 import { useEditor } from '../useEditor.ts';
@@ -21,7 +21,7 @@ export function MasterStrip(): ReactNode {
   const { openSong } = useEditor();
   const settings = useSong(openSong, (song) => song.settings);
   const [showsEffects, setShowsEffects] = useState(false);
-  const nameWidth = size.sliderName * useCompactFontScale() - space.xs;
+  const nameWidth = useSliderNameWidth() - space.xs;
 
   function fieldOf(name: 'masterVolume' | (typeof EFFECT_FIELDS)[number]): Field {
     return {

@@ -2,7 +2,7 @@ import type { Kit } from '@stepjam/core/api/library';
 import { createSampler } from '@stepjam/core/song';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../../../services/useServices.ts';
 import { useBuiltinSamples } from '../../../../studio/useSamples.ts';
@@ -11,6 +11,7 @@ import { Text } from '../../../../ui/Text.tsx';
 import { colors, radius, space, trackColor } from '../../../../ui/theme.ts';
 import { Touchable } from '../../../../ui/Touchable.tsx';
 import { useEditor } from '../../useEditor.ts';
+import { useMeasuredSize } from '../../useMeasuredSize.ts';
 
 /** Shows a kit by its kick and its instruments. One tap adds all of its samplers. */
 export function KitCard({ kit, index }: { kit: Kit; index: number }): ReactNode {
@@ -18,6 +19,7 @@ export function KitCard({ kit, index }: { kit: Kit; index: number }): ReactNode 
   const { createId } = useServices();
   const { openSong } = useEditor();
   const { data: library = [] } = useBuiltinSamples();
+  const [{ width }, measure] = useMeasuredSize();
 
   const sounds = kit.samplers.flatMap(({ kind, sampleId }) =>
     library.filter(({ id }) => id === sampleId).map((sample) => ({ ...sample, kind })),
@@ -35,12 +37,14 @@ export function KitCard({ kit, index }: { kit: Kit; index: number }): ReactNode 
       onPress={addKit}
       style={styles.card}
     >
-      <Waveform
-        peaks={sounds[0]?.peaks ?? []}
-        width={120}
-        height={36}
-        color={trackColor({ kind: 'drum', slot: index + 1 })}
-      />
+      <View onLayout={measure}>
+        <Waveform
+          peaks={sounds[0]?.peaks ?? []}
+          width={width}
+          height={36}
+          color={trackColor({ kind: 'drum', slot: index + 1 })}
+        />
+      </View>
       <Text variant="heading" style={styles.name}>
         {kit.name}
       </Text>

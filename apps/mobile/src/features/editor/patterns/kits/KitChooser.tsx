@@ -55,7 +55,7 @@ export function KitChooser({ pattern }: { pattern: number }): ReactNode {
 const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: size.column, alignSelf: 'center' },
   content: { justifyContent: 'center', paddingHorizontal: space.sm },
-  texts: { gap: space.xs, paddingHorizontal: space.sm },
+  texts: { gap: space.xs, paddingHorizontal: space.md },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   footer: {
     flexDirection: 'row',
