@@ -3,13 +3,14 @@ import { DEFAULT_SETTINGS, MAX_TITLE_LENGTH, RANGES } from '@stepjam/core/song';
 import { useSelector } from '@tanstack/react-form';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SONG_LIST_KEY } from '../../account/queryKeys.ts';
 import { useAccount } from '../../account/useAccount.ts';
 import { createSong } from '../../api/songs.ts';
 import { useFormatField } from '../../i18n/useFormatField.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
+import { Footer } from '../../ui/Footer.tsx';
 import { useAppForm } from '../../ui/form/useAppForm.ts';
 import { useDiscardPrompt } from '../../ui/form/useDiscardPrompt.ts';
 import { useLastFailure } from '../../ui/form/useLastFailure.ts';
@@ -81,17 +82,16 @@ export function NewSongScreen({ navigation }: ScreenProps<'NewSong'>): ReactNode
         </form.Field>
       </ScrollBody>
 
-      <View style={styles.footer}>
+      <Footer>
         <form.AppForm>
           <form.FailureBanner failure={failure} />
           <form.SubmitButton label={t('newSong.submit')} testID="create-song" />
         </form.AppForm>
-      </View>
+      </Footer>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   fields: { gap: space.xl },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 });

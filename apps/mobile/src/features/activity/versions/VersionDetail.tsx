@@ -3,7 +3,7 @@ import type { VersionReply } from '@stepjam/core/api/history';
 import { fromContent } from '@stepjam/core/song';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { useAccount } from '../../../account/useAccount.ts';
 import { backToEditor } from '../../../navigation/actions.ts';
@@ -11,8 +11,8 @@ import { useRemix } from '../../../studio/useRemix.ts';
 import { useRole } from '../../../studio/useRole.ts';
 import type { OpenSong } from '../../../sync/types.ts';
 import { Button } from '../../../ui/Button.tsx';
+import { Footer } from '../../../ui/Footer.tsx';
 import { Header } from '../../../ui/Header.tsx';
-import { space } from '../../../ui/theme.ts';
 import { useRewrite } from '../useRewrite.ts';
 import { DeleteVersionButton } from './DeleteVersionButton.tsx';
 import { useVersionText } from './useVersionText.ts';
@@ -56,7 +56,7 @@ export function VersionDetail({
         <VersionParts openSong={openSong} versionId={versionId} song={song} rewrite={rewrite} />
       </ScrollView>
 
-      <View style={styles.footer}>
+      <Footer>
         {isCreator && (
           <Button
             variant="primary"
@@ -70,11 +70,7 @@ export function VersionDetail({
           busy={remix.isPending}
           onPress={() => remix.mutate(songId)}
         />
-      </View>
+      </Footer>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
-});

@@ -11,11 +11,11 @@ import { orThrow } from '../../../api/orThrow.ts';
 import { useRole } from '../../../studio/useRole.ts';
 import type { OpenSong } from '../../../sync/types.ts';
 import { Button } from '../../../ui/Button.tsx';
+import { Footer } from '../../../ui/Footer.tsx';
 import { EmptyState } from '../../../ui/states/EmptyState.tsx';
 import { ErrorBanner } from '../../../ui/states/ErrorBanner.tsx';
 import { ErrorState } from '../../../ui/states/ErrorState.tsx';
 import { LoadingState } from '../../../ui/states/LoadingState.tsx';
-import { space } from '../../../ui/theme.ts';
 import { useLiveRefetch } from '../useLiveRefetch.ts';
 import { SaveVersionSheet } from './SaveVersionSheet.tsx';
 import { VersionRow } from './VersionRow.tsx';
@@ -63,13 +63,14 @@ export function VersionList({ openSong }: { openSong: OpenSong }): ReactNode {
       />
 
       {isParticipant && (
-        <Button
-          variant="primary"
-          icon={BookmarkPlus}
-          label={t('versions.save')}
-          onPress={() => setIsNaming(true)}
-          style={styles.save}
-        />
+        <Footer>
+          <Button
+            variant="primary"
+            icon={BookmarkPlus}
+            label={t('versions.save')}
+            onPress={() => setIsNaming(true)}
+          />
+        </Footer>
       )}
       {isNaming && <SaveVersionSheet songId={openSong.id} onClose={() => setIsNaming(false)} />}
     </>
@@ -78,5 +79,4 @@ export function VersionList({ openSong }: { openSong: OpenSong }): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  save: { marginHorizontal: space.lg, marginVertical: space.md },
 });

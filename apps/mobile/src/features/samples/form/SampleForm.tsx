@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useNoteNames } from '../../../i18n/useNoteNames.ts';
+import { Footer } from '../../../ui/Footer.tsx';
 import { useAppForm } from '../../../ui/form/useAppForm.ts';
 import { useCloseWhenSaved } from '../../../ui/form/useCloseWhenSaved.ts';
 import { RowGroup } from '../../../ui/RowGroup.tsx';
@@ -113,12 +114,12 @@ export function SampleForm({ details, heading, status, submitLabel, onSubmit }: 
         </ScrollBody>
       </View>
 
-      <View style={styles.footer}>
+      <Footer>
         {status}
         <form.AppForm>
           <form.SubmitButton label={submitLabel} testID="save-sample" />
         </form.AppForm>
-      </View>
+      </Footer>
     </>
   );
 }
@@ -127,5 +128,4 @@ const styles = StyleSheet.create({
   fields: { flex: 1 },
   locked: { opacity: opacity.disabled, pointerEvents: 'none' },
   pitch: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
 });
