@@ -46,30 +46,15 @@ using (user_id = current_user_id() and status <> 'done') with check (true);
 create policy makers_and_creators on exports for delete
 using (is_song_creator(song_id) or (user_id = current_user_id() and takes_part_in_song(song_id)));
 
--- All that the caller has made, with those that the policies no longer show them.
+-- All that the caller has made, even in songs that they have left, which the policies would hide.
+-- A deleted song's exports go within the hour.
 create function export_usage(out export_count integer, out size_bytes double precision)
 language sql stable security definer set search_path = public, pg_temp
 begin atomic
-  select count(*), coalesce(sum(size_bytes), 0) from exports where user_id = current_user_id();
+  select count(*), coalesce(sum(size_bytes), 0)
+  from exports join songs on songs.id = song_id
+  where user_id = current_user_id() and deleted_at is null;
 end;
-
--- Deletes the caller's oldest export in a song that is gone or that they no longer take part in,
--- unless people can still listen to it. Null if there is none.
-create function delete_export_left_behind() returns uuid
-language sql security definer set search_path = public, pg_temp as $$
-  delete from exports where id = (
-    select exports.id
-    from exports
-    join songs on songs.id = song_id
-    left join participants using (song_id, user_id)
-    left join publications on export_id = exports.id
-    where user_id = current_user_id()
-      and (deleted_at is not null or (joined_at is null and published_at is null))
-    order by deleted_at nulls last, exports.created_at
-    limit 1
-  )
-  returning id
-$$;
 
 create function may_publish(export uuid) returns boolean language sql stable
 return is_song_creator((select song_id from exports where id = export));

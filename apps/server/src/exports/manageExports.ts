@@ -4,7 +4,7 @@ import type { Tx } from '../db/database.ts';
 import { ApiError } from '../http/ApiError.ts';
 import { requireAccess } from '../songs/access.ts';
 import { discardUpload } from '../uploads/upload.ts';
-import { makeRoom } from './quota.ts';
+import { requireRoom } from './quota.ts';
 import { readExport, readOwnExport, type ExportRow } from './readExports.ts';
 
 export async function beginExport(tx: Tx, userId: string, songId: string): Promise<ExportRow> {
@@ -21,7 +21,7 @@ export async function beginExport(tx: Tx, userId: string, songId: string): Promi
   }
 
   // The size is not known yet, but a full quota can be reported before the phone starts to render.
-  await makeRoom(tx, { exportCount: 1, sizeBytes: 1 });
+  await requireRoom(tx, { exportCount: 1, sizeBytes: 1 });
 
   const { id } = await tx
     .insertInto('exports')

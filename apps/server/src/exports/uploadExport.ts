@@ -9,7 +9,7 @@ import type { Destination } from '../uploads/finishUpload.ts';
 import { beginUpload, findUpload, resumeOffset, type Upload } from '../uploads/upload.ts';
 import { exportFinished } from './manageExports.ts';
 import { measureOgg } from './measureOgg.ts';
-import { makeRoom } from './quota.ts';
+import { requireRoom } from './quota.ts';
 import { readOwnExport } from './readExports.ts';
 
 export async function exportOffset(tx: Tx, userId: string, id: string): Promise<number> {
@@ -42,7 +42,7 @@ export async function openExportUpload(
     );
   }
 
-  await makeRoom(tx, { exportCount: 0, sizeBytes });
+  await requireRoom(tx, { exportCount: 0, sizeBytes });
   await tx.updateTable('exports').set({ sizeBytes }).where('id', '=', id).execute();
   return beginUpload(tx, { userId, storagePath, sizeBytes });
 }
