@@ -74,6 +74,29 @@ describe('the delay', () => {
     expect(stepsHeard(left)).toEqual([8, 9, 10, 11]);
   });
 
+  test('gains echoes when its feedback is raised during play', async () => {
+    const booth = await openBooth(1.9);
+    await booth.play(songOf(CLICK, halvingEchoes, settings({ delayFeedback: 0 }), hit(8)));
+
+    await booth.runUntil(0.3);
+    booth.edit(settings({ delayFeedback: 0.5 }));
+    const { left } = await booth.finish();
+
+    expect(stepsHeard(left)).toEqual([8, 10, 12, 14]);
+  });
+
+  test('does not click when its feedback is raised under an echo', async () => {
+    const booth = await openBooth(1.9);
+    const oneEcho = [drum({ attack: 10, volume: 0.5 }), settings({ delayFeedback: 0 })];
+    await booth.play(steadySong(halvingEchoes, oneEcho, hit(0)));
+
+    await booth.runUntil(0.6);
+    booth.edit(settings({ delayFeedback: 0.5 }));
+    const { left } = await booth.finish();
+
+    expect(largestJump(between(left, 0.5))).toBeLessThan(FULL_LEVEL / 100);
+  });
+
   test('does not click when its time changes under an echo', async () => {
     const booth = await openBooth(1.9);
     await booth.play(steadySong(halvingEchoes, drum({ attack: 10, volume: 0.5 }), hit(0)));
