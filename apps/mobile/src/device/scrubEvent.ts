@@ -1,5 +1,5 @@
 import type { ErrorEvent } from '@sentry/react-native';
-import { scrub } from '@stepjam/core/api/scrub';
+import { scrubErrorTexts } from '@stepjam/core/api/scrub';
 
 /** Keeps what went wrong, where, and on what kind of phone, but nothing of whom it happened to. */
 export function scrubEvent({
@@ -9,10 +9,5 @@ export function scrubEvent({
   user,
   ...event
 }: ErrorEvent): ErrorEvent {
-  const values = event.exception?.values?.map((exception) => ({
-    ...exception,
-    value: scrub(exception.value),
-  }));
-
-  return { ...event, message: scrub(event.message), exception: { values } };
+  return { ...event, ...scrubErrorTexts(event) };
 }

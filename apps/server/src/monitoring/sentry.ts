@@ -1,5 +1,5 @@
 import { init, linkedErrorsIntegration, pinoIntegration, type ErrorEvent } from '@sentry/node';
-import { scrub } from '@stepjam/core/api/scrub';
+import { scrubErrorTexts } from '@stepjam/core/api/scrub';
 
 /**
  * Reports whatever is logged as an error: crashes, failed requests and failed jobs. Sentry's default
@@ -19,17 +19,6 @@ export function startSentry(dsn: string): void {
 
 /** The database and the mail server quote the values that they refuse. */
 function scrubEvent(event: ErrorEvent): ErrorEvent {
-  const values = event.exception?.values?.map((exception) => ({
-    ...exception,
-    value: scrub(exception.value),
-  }));
-
   // The contexts hold a copy of the whole log line.
-  return {
-    ...event,
-    message: scrub(event.message),
-    exception: { values },
-    contexts: undefined,
-    extra: undefined,
-  };
+  return { ...event, ...scrubErrorTexts(event), contexts: undefined, extra: undefined };
 }
